@@ -1,0 +1,41 @@
+import type { TextVariant } from '@tidelane/theme';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createStyles } from './createStyles';
+import { getTextColor, type TextColor } from './getTextColor';
+import { useTheme } from './useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'center' | 'right';
+}
+
+/** Text in the app's type scale. A nested `Text` needs its own `variant` and `color`. */
+export function Text({
+  variant = 'body',
+  color = 'default',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        styles[variant],
+        align && styles[align],
+        { color: getTextColor(theme, color) },
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ typography }) => ({
+  ...typography,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+}));
