@@ -1,0 +1,31 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../mobile/src/App';
+import { createFirebaseClient } from '../../mobile/src/services/createFirebaseClient';
+import { dragActivityStore } from '../../mobile/src/store/dragActivityStore';
+import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators';
+import { getPorts, LOOPBACK_HOST } from '../ports';
+import { browserDeviceServices } from './device/browserDeviceServices';
+
+// The web server listens on the port base.
+const ports = getPorts(Number(window.location.port));
+const firebase = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence);
+connectEmulators(firebase, {
+  host: LOOPBACK_HOST,
+  authPort: ports.auth,
+  firestorePort: ports.firestore,
+  functionsPort: ports.functions,
+});
+
+// A touch that scrolls fires `pointercancel`, which would end a drag in progress.
+document.addEventListener(
+  'touchmove',
+  event => {
+    if (event.cancelable && dragActivityStore.getState().isDragging) event.preventDefault();
+  },
+  { passive: false },
+);
+
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('index.html has no #root element');
+createRoot(rootElement).render(<App firebase={firebase} device={browserDeviceServices} />);

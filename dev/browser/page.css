@@ -1,0 +1,40 @@
+@font-face {
+  font-family: 'DMSans-Regular';
+  src: url('../../mobile/assets/fonts/DMSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'DMSans-Medium';
+  src: url('../../mobile/assets/fonts/DMSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'DMSans-SemiBold';
+  src: url('../../mobile/assets/fonts/DMSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'DMSans-Bold';
+  src: url('../../mobile/assets/fonts/DMSans-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Native text inputs have no focus ring; the app draws its own. */
+#root input,
+#root textarea {
+  outline: none;
+}
