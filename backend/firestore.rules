@@ -31,9 +31,9 @@ service cloud.firestore {
       return value is map && value.keys().hasAll(keys) && value.keys().hasOnly(keys);
     }
 
-    // True for a non-blank string of at most `maxLength` characters.
+    // True for a non-blank string of at most `maxLength` characters. trim() keeps Unicode spaces.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength && value.trim().size() > 0;
+      return value is string && value.size() <= maxLength && !value.matches('[\\s\\p{Z}]*');
     }
 
     function isList(value, maxLength) {
