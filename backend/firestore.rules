@@ -31,9 +31,14 @@ service cloud.firestore {
       return value is map && value.keys().hasAll(keys) && value.keys().hasOnly(keys);
     }
 
-    // True for a non-blank string of at most `maxLength` characters. trim() keeps Unicode spaces.
+    // True for a non-blank string of at most `maxLength` code units. trim() keeps Unicode spaces.
     function isText(value, maxLength) {
       return value is string && value.size() <= maxLength && !value.matches('[\\s\\p{Z}]*');
+    }
+
+    // At most 60 code points, as the app's schemas count them; size() counts UTF-16 code units.
+    function isName(value) {
+      return isText(value, 120) && value.matches('(?s).{1,60}');
     }
 
     function isList(value, maxLength) {
@@ -54,7 +59,7 @@ service cloud.firestore {
       function isValidProfileUpdate(profile) {
         let keys = getAffectedKeys();
         return keys.hasOnly(['display_name', 'avatar_url', 'time_zone'])
-          && (!('display_name' in keys) || isText(profile.display_name, 60))
+          && (!('display_name' in keys) || isName(profile.display_name))
           && (!('avatar_url' in keys) || isAvatarUrl(profile.avatar_url))
           && (!('time_zone' in keys) || isText(profile.time_zone, 64));
       }
@@ -110,7 +115,7 @@ service cloud.firestore {
             && view.user_id == userId
             && isText(view.workspace_id, 128)
             && isText(view.project_id, 128)
-            && isText(view.name, 60)
+            && isName(view.name)
             && isValidFilter(view.filter);
         }
 

@@ -21,7 +21,7 @@ describe('profile', () => {
 
   test.each([
     ['a display_name of 1 character', { display_name: 'A' }],
-    ['a display_name of 60 multi-byte characters', { display_name: '語'.repeat(60) }],
+    ['a display_name of 60 surrogate pairs', { display_name: '\u{20BB7}'.repeat(60) }],
     ['a null avatar_url', { avatar_url: null }],
     ['an https avatar_url', { avatar_url: 'https://example.com/new.png' }],
     ['an image data URL of 20,000 characters', { avatar_url: createDataUrl(20_000) }],
