@@ -1,0 +1,40 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { closeOverlay, upsertOverlay } from './overlayStore';
+
+interface OverlayProps {
+  /** Called for Android's back button and the screen reader's escape gesture. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * While mounted, renders its children in `OverlayHost`, above the whole app. Every mount is a new
+ * entry, so reopening never races with an exit animation, as it does with `BottomSheetModal`.
+ */
+export function Overlay({ onClose, children }: OverlayProps): null {
+  const id = useId();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      closeOverlay(id);
+    };
+  }, [id]);
+
+  // A layout effect updates the host synchronously, so a controlled input keeps its caret.
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+      </NavigationContext>
+    );
+    upsertOverlay({ id, isOpen: true, content, onClose });
+  }, [id, navigation, route, children, onClose]);
+
+  return null;
+}
