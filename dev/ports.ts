@@ -13,6 +13,7 @@ export interface Ports {
   firestoreWebsocket: number;
   eventarc: number;
   tasks: number;
+  benchWeb: number;
 }
 
 /** Derives the port of every development server from `portBase`. */
@@ -27,5 +28,6 @@ export function getPorts(portBase: number = DEFAULT_PORT_BASE): Ports {
     firestoreWebsocket: portBase + 6,
     eventarc: portBase + 7,
     tasks: portBase + 8,
+    benchWeb: portBase + 9,
   };
 }

@@ -6,9 +6,12 @@ import { dragActivityStore } from '../../mobile/src/store/dragActivityStore';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { browserDeviceServices } from './device/browserDeviceServices';
+import { installBackButton } from './device/installBackButton';
 
-// The web server listens on the port base.
-const ports = getPorts(Number(window.location.port));
+/** Defined in vite.config.ts. */
+declare const TIDELANE_PORT_BASE: number;
+
+const ports = getPorts(TIDELANE_PORT_BASE);
 const firebase = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence);
 connectEmulators(firebase, {
   host: LOOPBACK_HOST,
@@ -25,6 +28,8 @@ document.addEventListener(
   },
   { passive: false },
 );
+
+installBackButton();
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');

@@ -20,10 +20,10 @@ const extensions = [
   '.json',
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
-const serverAddress = { host: LOOPBACK_HOST, port: PORTS.web, strictPort: true };
 
 /** Configures Vite to render the app's screens through react-native-web. */
-export function createViteConfig(mode: 'development' | 'production'): InlineConfig {
+export function createViteConfig(mode: 'development' | 'production', port: number): InlineConfig {
+  const serverAddress = { host: LOOPBACK_HOST, port, strictPort: true };
   const define = { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' };
   return {
     configFile: false,
@@ -33,7 +33,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     clearScreen: false,
     logLevel: 'warn',
     plugins: [react({ include: /\.tsx?$/ }), createWorkletsPlugin()],
-    define,
+    define: { ...define, TIDELANE_PORT_BASE: PORTS.web },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
       noDiscovery: true,
@@ -52,7 +52,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
       chunkSizeWarningLimit: 5000,
       rolldownOptions: { moduleTypes, checks: { pluginTimings: false } },
     },
-    server: { ...serverAddress, forwardConsole: false },
+    server: { ...serverAddress, forwardConsole: false, warmup: { clientFiles: ['./main.tsx'] } },
     preview: serverAddress,
   };
 }

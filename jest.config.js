@@ -1,0 +1,31 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: ['<rootDir>/dev/out/', '<rootDir>/backend/dist/'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        babelrc: false,
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  // uuid is published as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
+    },
+    { ...nodeProject, displayName: 'emulator', testMatch: ['<rootDir>/**/*.emulator.test.ts'] },
+  ],
+};

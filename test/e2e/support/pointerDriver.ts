@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+export type PointerType = 'touch' | 'mouse';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface PointerDriver {
+  pressAt(point: Point): Promise<void>;
+  moveTo(point: Point): Promise<void>;
+  release(): Promise<void>;
+}
+
+/** Playwright's touchscreen only taps, so touch input goes through the DevTools protocol. */
+async function createTouchDriver(page: Page): Promise<PointerDriver> {
+  const session = await page.context().newCDPSession(page);
+  return {
+    async pressAt(point) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
+    },
+    async moveTo(point) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+    },
+    async release() {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+  };
+}
+
+function createMouseDriver({ mouse }: Page): PointerDriver {
+  return {
+    async pressAt({ x, y }) {
+      await mouse.move(x, y);
+      await mouse.down();
+    },
+    moveTo: ({ x, y }) => mouse.move(x, y),
+    release: () => mouse.up(),
+  };
+}
+
+export async function createPointerDriver(
+  page: Page,
+  pointerType: PointerType,
+): Promise<PointerDriver> {
+  return pointerType === 'touch' ? createTouchDriver(page) : createMouseDriver(page);
+}
