@@ -1,0 +1,35 @@
+import type { Query } from '../data/query';
+import type { WriteContext } from './context';
+import type { JobDefinition } from './definitions';
+import { deriveId } from './deriveId';
+
+/** The number of documents that one job step processes. */
+export const JOB_PAGE_SIZE = 400;
+
+/** Commits a job with the current transaction. The server runs it to completion afterwards. */
+export function enqueueJob<Params>(
+  context: WriteContext,
+  job: JobDefinition<Params>,
+  params: Params,
+): void {
+  context.transaction.create('jobs', {
+    id: deriveId(context.operationId, JSON.stringify([job.type, context.workspaceId, params])),
+    type: job.type,
+    workspace_id: context.workspaceId,
+    actor_id: context.actorId,
+    params,
+    step_count: 0,
+  });
+}
+
+/** Deletes up to one page of the documents that `queries` select. Returns whether any may remain. */
+export function deletePage({ transaction }: WriteContext, queries: Query[]): boolean {
+  let remainingCount = JOB_PAGE_SIZE;
+  for (const query of queries) {
+    const documents = transaction.query({ ...query, limit: remainingCount });
+    documents.forEach(document => transaction.delete(query.collection, document));
+    remainingCount -= documents.length;
+    if (remainingCount === 0) return true;
+  }
+  return false;
+}

@@ -1,0 +1,10 @@
+import type { BaseDocument } from './base';
+
+/** Work on more documents than one transaction holds. The document is deleted when it is done. */
+export interface Job extends BaseDocument {
+  type: string;
+  workspace_id: string;
+  actor_id: string;
+  params: unknown;
+  step_count: number;
+}

@@ -1,0 +1,3 @@
+import type { FeatureModule } from '../commands/definitions';
+
+export const subtasksModule = { commands: {} } satisfies FeatureModule;

@@ -1,0 +1,48 @@
+import type { WriteContext } from '../commands/context';
+import type { Column } from '../model/column';
+import type { Task } from '../model/task';
+import { allocatePosition, type Neighbors } from '../ordering';
+import { getCompletion } from './completion';
+import { queryColumnTasks, queryLastColumnTask } from './taskQueries';
+
+/** Returns the position for task `taskId` between `neighbors` in `column`. */
+export function allocateTaskPosition(
+  { transaction }: WriteContext,
+  taskId: string,
+  column: Column,
+  neighbors: Neighbors,
+): number {
+  const isSibling = (task: Task | undefined): task is Task =>
+    task?.column_id === column.id && !task.archived && task.id !== taskId;
+
+  return allocatePosition<Task>(
+    {
+      findById(id) {
+        const task = transaction.get('tasks', {
+          workspace_id: column.workspace_id,
+          project_id: column.project_id,
+          id,
+        });
+        return isSibling(task) ? task : undefined;
+      },
+      findLast: () => transaction.query(queryLastColumnTask(column))[0],
+      listAll: () => transaction.query(queryColumnTasks(column)).filter(isSibling),
+      setPosition: (task, position) => transaction.update('tasks', task, { position }),
+    },
+    neighbors,
+  );
+}
+
+/** Moves `task` between `neighbors` in `column`, and sets or clears its completion. */
+export function moveTask(
+  context: WriteContext,
+  task: Task,
+  column: Column,
+  neighbors: Neighbors,
+): Task {
+  return context.transaction.update('tasks', task, {
+    column_id: column.id,
+    position: allocateTaskPosition(context, task.id, column, neighbors),
+    ...getCompletion(context, task, column),
+  });
+}

@@ -1,0 +1,24 @@
+import type { Day } from '../model/base';
+import type { Task } from '../model/task';
+
+export interface Progress {
+  doneCount: number;
+  totalCount: number;
+  /** From 0 to 1, and 0 when there are no tasks. */
+  fraction: number;
+}
+
+export function isOpen(task: Task): boolean {
+  return task.completed_at === null;
+}
+
+export function isOverdue(task: Task, today: Day): boolean {
+  return isOpen(task) && task.due_date !== null && task.due_date < today;
+}
+
+/** `tasks` must not include archived tasks. */
+export function computeProgress(tasks: readonly Task[]): Progress {
+  const totalCount = tasks.length;
+  const doneCount = totalCount - tasks.filter(isOpen).length;
+  return { doneCount, totalCount, fraction: totalCount === 0 ? 0 : doneCount / totalCount };
+}
