@@ -39,7 +39,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  action: { minWidth: 160 },
   text: { width: '100%', maxWidth: sizes.dialogMaxWidth, gap: spacing.xs },
 });

@@ -36,7 +36,5 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     minHeight: sizes.touchTarget,
     padding: 0,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -25,6 +25,7 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
+        styles.text,
         styles[variant],
         align && styles[align],
         { color: getTextColor(theme, color) },
@@ -36,6 +37,8 @@ export function Text({
 
 const useStyles = createStyles(({ typography }) => ({
   ...typography,
+  // Lets a long word wrap when the text shrinks in a row.
+  text: { minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));

@@ -42,7 +42,6 @@ export function DropdownList<Value>({
   function chooseOption(option: SelectOption<Value>): void {
     if (option.disabled) return;
     playHaptic('selection');
-    if (!isMultiple) onClose();
     onChoose(option.value);
   }
 

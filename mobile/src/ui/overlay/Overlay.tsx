@@ -1,10 +1,10 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { closeOverlay, upsertOverlay } from './overlayStore';
 
 interface OverlayProps {
-  /** Called for Android's back button and the screen reader's escape gesture. */
+  /** Called for Android's back button, VoiceOver's escape gesture, and leaving the screen. */
   onClose(): void;
   children: ReactNode;
 }
@@ -35,6 +35,8 @@ export function Overlay({ onClose, children }: OverlayProps): null {
     );
     upsertOverlay({ id, isOpen: true, content, onClose });
   }, [id, navigation, route, children, onClose]);
+
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return null;
 }
