@@ -12,7 +12,6 @@ import { getTextColor, type TextColor } from './getTextColor';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHaptics } from './useHaptics';
 import { useTheme } from './useTheme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'ghost' | 'danger';
@@ -58,7 +57,6 @@ export function Button({
 }: ButtonProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
-  const playHaptic = useHaptics();
   const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -68,17 +66,13 @@ export function Button({
     if (!isMotionReduced) scale.set(withSpring(target, motion.spring));
   }
 
-  function handlePress(): void {
-    playHaptic('selection');
-    onPress();
-  }
-
   return (
     <Touchable
       aria-label={accessibleName}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={handlePress}
+      haptic="selection"
+      onPress={() => onPress()}
       onPressIn={() => animateScale(motion.pressedScale)}
       onPressOut={() => animateScale(1)}
       style={[styles.target, isLoading && styles.dimmed, style]}

@@ -8,7 +8,6 @@ import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHaptics } from './useHaptics';
 
 interface CheckboxProps {
   label: string;
@@ -37,12 +36,6 @@ export function Checkbox({
   style,
 }: CheckboxProps): ReactElement {
   const styles = useStyles();
-  const playHaptic = useHaptics();
-
-  function handlePress(): void {
-    playHaptic('selection');
-    onChange(!isChecked);
-  }
 
   return (
     <Touchable
@@ -50,7 +43,8 @@ export function Checkbox({
       aria-label={label}
       aria-checked={isChecked}
       disabled={disabled}
-      onPress={handlePress}
+      haptic="selection"
+      onPress={() => onChange(!isChecked)}
       style={[styles.row, isLabelHidden && styles.centered, style]}
     >
       <Icon

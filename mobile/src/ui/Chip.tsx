@@ -6,7 +6,6 @@ import { createStyles } from './createStyles';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHaptics } from './useHaptics';
 
 interface ChipProps {
   label: string;
@@ -39,13 +38,7 @@ export function Chip({
   disabled,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const playHaptic = useHaptics();
   const textColor = isSelected ? 'onBrand' : 'default';
-
-  function handlePress(): void {
-    playHaptic('selection');
-    onPress();
-  }
 
   return (
     <Touchable
@@ -54,7 +47,8 @@ export function Chip({
       aria-checked={role === 'checkbox' || role === 'radio' ? Boolean(isSelected) : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       disabled={disabled}
-      onPress={handlePress}
+      haptic="selection"
+      onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>

@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { createStyles } from './createStyles';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
-import { useHaptics } from './useHaptics';
 
 interface SwitchRowProps {
   label: string;
@@ -31,15 +30,9 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const playHaptic = useHaptics();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, THUMB_TIMING) }],
   }));
-
-  function handlePress(): void {
-    playHaptic('selection');
-    onChange(!value);
-  }
 
   return (
     <Touchable
@@ -48,7 +41,8 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={description}
       disabled={disabled}
-      onPress={handlePress}
+      haptic="selection"
+      onPress={() => onChange(!value)}
     >
       <ListRow
         title={label}

@@ -6,12 +6,16 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import type { HapticKind } from '../services/DeviceServices';
 import { createStyles } from './createStyles';
+import { useHaptics } from './useHaptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Replaces the default pressed state, which lowers the opacity. */
   pressedStyle?: StyleProp<ViewStyle>;
+  /** Played on press. */
+  haptic?: HapticKind;
   ref?: Ref<View>;
 }
 
@@ -21,14 +25,21 @@ export function Touchable({
   style,
   pressedStyle,
   disabled,
+  haptic,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles();
+  const playHaptic = useHaptics();
   return (
     <Pressable
       {...pressableProps}
       role={role}
       disabled={disabled}
+      onPress={event => {
+        if (haptic) playHaptic(haptic);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         disabled && styles.disabled,
