@@ -41,6 +41,7 @@ export const PREBUNDLED_DEPENDENCIES = [
   'react-native-svg',
   'react-native-web',
   'react-native-worklets',
+  'reselect',
   'uuid',
   'zod',
   'zustand',
