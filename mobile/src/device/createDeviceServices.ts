@@ -1,0 +1,30 @@
+import { Platform } from 'react-native';
+import { version as appVersion } from '../../package.json';
+import type { DeviceServices, GoogleSignIn } from '../services/DeviceServices';
+import { createLocalNotifications } from './createLocalNotifications';
+import { DialogDatePicker } from './DialogDatePicker';
+import { getRegion } from './getRegion';
+import { hideSplashScreen } from './hideSplashScreen';
+import { InlineDatePicker } from './InlineDatePicker';
+import { pickDocument } from './pickDocument';
+import { pickImage } from './pickImage';
+import { playHaptic } from './playHaptic';
+import { readBytes, readDataUrl } from './readFile';
+import { sharing } from './sharing';
+import { SheetTextInput } from './SheetTextInput';
+
+/** Assembles the native adapters. An entry module calls it once, while it loads. */
+export function createDeviceServices(googleSignIn: GoogleSignIn): DeviceServices {
+  return {
+    appVersion,
+    googleSignIn,
+    filePicker: { pickImage, pickDocument, readBytes, readDataUrl },
+    sharing,
+    notifications: createLocalNotifications(),
+    DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
+    SheetTextInput,
+    getRegion,
+    playHaptic,
+    hideSplashScreen,
+  };
+}
