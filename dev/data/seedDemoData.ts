@@ -1,15 +1,10 @@
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { DEMO_LOGINS } from './demoLogins';
+import { createDemoWorkspace } from './demo/createDemoWorkspace';
+import { DEMO_LOGINS, getDemoEmail } from './demoLogins';
+import { auth } from './server';
 
-/** Creates the demo accounts unless they exist. */
+/** Creates the sample agency with the demo logins, unless one of them exists. */
 export async function seedDemoData(): Promise<void> {
-  const auth = getAuth(initializeApp());
   const { users } = await auth.getUsers(DEMO_LOGINS.map(({ email }) => ({ email })));
   if (users.length > 0) return;
-  await Promise.all(
-    DEMO_LOGINS.map(({ email, password }) =>
-      auth.createUser({ email, password, emailVerified: true }),
-    ),
-  );
+  await createDemoWorkspace(person => ({ id: `demo-${person}`, email: getDemoEmail(person) }));
 }

@@ -1,12 +1,26 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { CrashBoundary } from './features/shell/CrashBoundary';
+import { RootNavigator } from './navigation/RootNavigator';
 import { AppServicesContext, type AppServices } from './services/AppServices';
+import { queryClient } from './store/queryClient';
+import { useActiveScheme } from './store/themeStore';
+import { followToday } from './store/useToday';
+import { UiProvider } from './ui/UiProvider';
 
 /** The root component. An entry point passes the Firebase client and the device adapters. */
 export function App(services: AppServices): ReactElement {
+  const scheme = useActiveScheme();
+  useEffect(() => followToday(), []);
   return (
     <AppServicesContext value={services}>
-      <Text>Tidelane</Text>
+      <QueryClientProvider client={queryClient}>
+        <UiProvider scheme={scheme}>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+        </UiProvider>
+      </QueryClientProvider>
     </AppServicesContext>
   );
 }

@@ -26,3 +26,10 @@ export const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Choose a color
 export const daySchema = z.iso
   .date('Choose a valid date')
   .refine(day => day >= '1900' && day < '3000', 'Choose a date between 1900 and 2999');
+
+/** Normalized to lower case without outer spaces. */
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.email('Enter a valid email address').max(254, 'Enter a valid email address'));

@@ -22,3 +22,8 @@ export function computeProgress(tasks: readonly Task[]): Progress {
   const doneCount = totalCount - tasks.filter(isOpen).length;
   return { doneCount, totalCount, fraction: totalCount === 0 ? 0 : doneCount / totalCount };
 }
+
+/** Rounds to a whole percent, but reaches 100 only when every task is done. */
+export function getPercentDone({ fraction }: Progress): number {
+  return fraction === 1 ? 100 : Math.min(99, Math.round(fraction * 100));
+}

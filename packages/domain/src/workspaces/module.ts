@@ -1,14 +1,11 @@
 import { z } from 'zod';
 import type { RemovedFiles } from '../attachments/removedFiles';
 import { defineCommand, type FeatureModule } from '../commands/definitions';
-import { requireUnusedId } from '../commands/guards';
-import { NO_WORKSPACE_ID } from '../commands/protocol';
-import { Refusal } from '../commands/Refusal';
 import { queryByWorkspace } from '../data/scopeQueries';
-import { addMember } from '../members/addMember';
 import { nameSchema } from '../schemas';
+import { insertWorkspace } from './insertWorkspace';
 import { purgeWorkspaceJob, removeWorkspace } from './removeWorkspace';
-import { requireWorkspace } from './requireWorkspace';
+import { requireOwner, requireWorkspace } from './requireWorkspace';
 
 export const workspaceFieldsSchema = z.strictObject({ name: nameSchema });
 
@@ -18,17 +15,7 @@ const createWorkspace = defineCommand({
   permission: null,
   summary: 'Create a workspace',
   apply(context, { name }): void {
-    const id = context.workspaceId;
-    if (id === NO_WORKSPACE_ID) throw new Refusal('invalid', 'A workspace needs an id of its own');
-    requireUnusedId(context, 'workspaces', { id });
-    const workspace = context.transaction.create('workspaces', {
-      id,
-      name,
-      owner_id: context.actorId,
-      created_at: context.now,
-      deleted: false,
-    });
-    addMember(context, workspace, 'admin');
+    insertWorkspace(context, name);
   },
 });
 
@@ -54,9 +41,7 @@ const deleteWorkspace = defineCommand({
   isSilent: true,
   apply(context): RemovedFiles {
     const workspace = requireWorkspace(context);
-    if (workspace.owner_id !== context.actorId) {
-      throw new Refusal('forbidden', 'Only the owner can delete this workspace');
-    }
+    requireOwner(workspace, context.actorId);
     return removeWorkspace(context, workspace);
   },
 });

@@ -22,7 +22,12 @@ export const purgeWorkspaceJob: JobDefinition<object> = {
 export function removeWorkspace(outerContext: WriteContext, workspace: Workspace): RemovedFiles {
   const context = { ...outerContext, workspaceId: workspace.id };
   const { transaction } = context;
-  transaction.update('workspaces', workspace, { deleted: true, name: '' });
+  transaction.update('workspaces', workspace, {
+    deleted: true,
+    name: '',
+    former_member_ids: [],
+    former_member_names: {},
+  });
   for (const member of transaction.query(queryByWorkspace('members', workspace.id))) {
     transaction.delete('members', member);
   }

@@ -7,3 +7,9 @@ export function requireWorkspace(context: WriteContext): Workspace {
   if (!workspace || workspace.deleted) throw new Refusal('not_found', 'This workspace was deleted');
   return workspace;
 }
+
+export function requireOwner(workspace: Workspace, userId: string): void {
+  if (workspace.owner_id !== userId) {
+    throw new Refusal('forbidden', 'Only the owner can delete this workspace');
+  }
+}

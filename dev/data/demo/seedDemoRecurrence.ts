@@ -1,0 +1,4 @@
+import { asyncNoop } from 'es-toolkit';
+import type { DemoWorkspace } from './DemoWorkspace';
+
+export const seedDemoRecurrence: (demo: DemoWorkspace) => Promise<void> = asyncNoop;

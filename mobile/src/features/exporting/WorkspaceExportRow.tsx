@@ -1,0 +1,3 @@
+export function WorkspaceExportRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReceivedInvitations(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyWorkScreen(): null {
+  return null;
+}

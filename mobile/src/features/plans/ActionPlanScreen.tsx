@@ -1,0 +1,3 @@
+export function ActionPlanScreen(): null {
+  return null;
+}

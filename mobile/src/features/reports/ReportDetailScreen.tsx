@@ -1,0 +1,3 @@
+export function ReportDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { noop } from 'es-toolkit';
+
+export const useTimeZoneSync: () => void = noop;

@@ -1,0 +1,5 @@
+import type { TaskSectionProps } from '../tasks/taskProps';
+import type { FC } from 'react';
+
+/** A section of Task detail, inside its scroll view. It draws its own cards. */
+export const SubtasksSection: FC<TaskSectionProps> = () => null;

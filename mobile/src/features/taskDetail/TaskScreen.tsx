@@ -1,0 +1,3 @@
+export function TaskScreen(): null {
+  return null;
+}

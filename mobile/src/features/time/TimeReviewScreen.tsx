@@ -1,0 +1,3 @@
+export function TimeReviewScreen(): null {
+  return null;
+}

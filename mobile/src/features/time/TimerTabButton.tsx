@@ -1,0 +1,3 @@
+export function TimerTabButton(): null {
+  return null;
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useFileCleanup } from '../features/attachments/useFileCleanup';
+import { useProfileCreation } from '../features/auth/useProfileCreation';
+import { LinkHandler } from '../features/links/LinkHandler';
+import { usePushNotifications } from '../features/notifications/usePushNotifications';
+import { useTimeZoneSync } from '../features/settings/useTimeZoneSync';
+import { SyncBanner } from '../features/sync/SyncBanner';
+import { useRefusalToasts } from '../features/sync/useRefusalToasts';
+import { RunningTimerBar } from '../features/time/RunningTimerBar';
+import { TimerWatcher } from '../features/time/TimerWatcher';
+import { useOpenWorkspaceId } from '../store/useWorkspace';
+import { ScreenBannerContext } from '../ui/ScreenBannerContext';
+import { ACCOUNT_SCREENS, WORKSPACE_SCREENS } from './screens';
+import { StackNavigator } from './StackNavigator';
+
+const BANNERS = (
+  <>
+    <SyncBanner />
+    <RunningTimerBar />
+  </>
+);
+
+/** The screens of a signed-in user. Opening another workspace starts a new navigation history. */
+export function SignedInNavigator(): ReactElement {
+  const workspaceId = useOpenWorkspaceId();
+  useProfileCreation();
+  useTimeZoneSync();
+  useRefusalToasts();
+  useFileCleanup();
+  usePushNotifications();
+  return (
+    <ScreenBannerContext value={BANNERS}>
+      <StackNavigator key={workspaceId} screens={workspaceId ? WORKSPACE_SCREENS : ACCOUNT_SCREENS}>
+        <LinkHandler />
+        <TimerWatcher />
+      </StackNavigator>
+    </ScreenBannerContext>
+  );
+}

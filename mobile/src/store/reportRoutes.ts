@@ -1,0 +1,3 @@
+export interface ReportDetailParams {
+  title: string;
+}

@@ -1,0 +1,87 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { FirebaseClient } from '@tidelane/sync/firebaseClient';
+import { createTransport } from '@tidelane/sync/remote/CommandClient';
+import { Session } from '@tidelane/sync/Session';
+import { onAuthStateChanged, type User } from 'firebase/auth';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { deviceStorage } from './deviceStorage';
+import { queryClient } from './queryClient';
+import { loadSavedValues, unloadSavedValues } from './savedValues';
+
+interface SessionStoreState {
+  status: 'starting' | 'signedOut' | 'signedIn' | 'storageError';
+  session: Session | null;
+  /** True when the server ended the last session, and not the user. */
+  hasExpired: boolean;
+}
+
+export const useSessionStore = create<SessionStoreState>(() => ({
+  status: 'starting',
+  session: null,
+  hasExpired: false,
+}));
+
+/** Runs one `Session` for each signed-in user in turn. Returns the function that stops it all. */
+export function followAuthState(firebase: FirebaseClient): () => void {
+  let stopSession: (() => void) | undefined;
+  const unsubscribe = onAuthStateChanged(firebase.auth, user => {
+    const hasExpired = useSessionStore.getState().status === 'signedIn';
+    stopSession?.();
+    stopSession = user ? startSession(firebase, user) : undefined;
+    if (!user) useSessionStore.setState({ status: 'signedOut', session: null, hasExpired });
+  });
+  return () => {
+    unsubscribe();
+    stopSession?.();
+  };
+}
+
+/** Erases the user's data from the device, the outbox included, then runs `endAuthSession`. */
+export async function endSession(
+  session: Session,
+  endAuthSession: () => Promise<void>,
+): Promise<void> {
+  useSessionStore.setState({ status: 'starting' });
+  unloadSavedValues();
+  try {
+    await session.eraseDeviceData();
+  } finally {
+    await endAuthSession();
+  }
+}
+
+function startSession({ firestore, functions }: FirebaseClient, user: User): () => void {
+  const session = new Session({
+    account: { id: user.uid, email: user.email ?? '', isEmailVerified: user.emailVerified },
+    firestore,
+    transport: createTransport(functions),
+    storage: deviceStorage,
+    getTime: () => Date.now(),
+  });
+  let isActive = true;
+  let stopNetInfo: (() => void) | undefined;
+  const appStateSubscription = AppState.addEventListener('change', () => void session.flushSaves());
+
+  Promise.all([session.start(), loadSavedValues(user.uid)]).then(
+    () => {
+      if (!isActive) return;
+      stopNetInfo = NetInfo.addEventListener(state =>
+        session.setOnline(state.isConnected !== false),
+      );
+      useSessionStore.setState({ status: 'signedIn', session, hasExpired: false });
+    },
+    () => useSessionStore.setState({ status: 'storageError' }),
+  );
+
+  return () => {
+    isActive = false;
+    stopNetInfo?.();
+    appStateSubscription.remove();
+    session.stop();
+    queryClient.clear();
+  };
+}
+
+// Firestore's own link shows whether the server is reachable, so NetInfo needs no probe request.
+NetInfo.configure({ reachabilityShouldRun: () => false });
