@@ -1,13 +1,61 @@
 import type { Task } from '@tidelane/domain/model/task';
 import type { TaskChanges } from '@tidelane/domain/taskEdits/editTask';
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import type { FC } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { SelectBase } from '../../ui/dropdown/SelectBase';
+import { Touchable } from '../../ui/Touchable';
+import { useAssigneeSelection } from './useAssigneeSelection';
 
-/** Makes `children` the trigger of the assignee dropdown. Cheap until pressed: cards mount it. */
-export const AssigneePicker: FC<{
+interface AssigneePickerProps {
   tasks: Task[];
+  /** Called at each toggle, with the one assignee to add to or remove from all of `tasks`. */
   onChange(changes: TaskChanges): void;
+  /** The accessible name of the trigger. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-}> = () => null;
+}
+
+/** Makes `children` the trigger of the assignee dropdown. Cheap until pressed: cards mount it. */
+export function AssigneePicker({
+  tasks,
+  onChange,
+  label = 'Change assignees',
+  style,
+  children,
+}: AssigneePickerProps): ReactElement {
+  const [openedTaskId, setOpenedTaskId] = useState<string>();
+  const [resetCount, setResetCount] = useState(0);
+  const selection = useAssigneeSelection(openedTaskId ? tasks : [], onChange);
+
+  // A recycled row must close its list, or the next toggle would change another task.
+  if (openedTaskId && !tasks.some(task => task.id === openedTaskId)) {
+    setOpenedTaskId(undefined);
+    setResetCount(resetCount + 1);
+  }
+
+  return (
+    <SelectBase
+      key={resetCount}
+      {...selection}
+      label="Assignees"
+      isMultiple
+      isSearchable
+      style={style}
+      renderTrigger={openList => (
+        <Touchable
+          aria-label={label}
+          onPress={() => {
+            setOpenedTaskId(tasks[0]?.id);
+            openList();
+          }}
+          style={styles.trigger}
+        >
+          {children}
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ trigger: { justifyContent: 'center' } });

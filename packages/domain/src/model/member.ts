@@ -15,12 +15,19 @@ export interface Member extends WorkspaceDocument {
   avatar_url: string | null;
 }
 
+/** A workspace has at most one invitation for an address. Inviting again overwrites it. */
 export interface Invitation extends BaseDocument {
   workspace_id: string;
   workspace_name: string;
   /** Trimmed and in lower case. */
   email: string;
   role: Role;
-  status: 'pending' | 'accepted' | 'declined' | 'expired';
+  /** It can still be `pending` after `expires_at`; use `isInvitationOpen`. */
+  status: 'pending' | 'accepted' | 'declined' | 'expired' | 'revoked';
+  /** The user id of the admin who last sent it. */
+  invited_by: string;
+  sent_at: Instant;
+  /** The number of consecutive sends less than a day apart. The daily limit counts each. */
+  send_count: number;
   expires_at: Instant;
 }

@@ -1,0 +1,50 @@
+import type { Query } from '../data/query';
+import { queryByWorkspace } from '../data/scopeQueries';
+import type { Instant } from '../model/base';
+
+export function queryAdmins(workspaceId: string): Query<'members'> {
+  return { ...queryByWorkspace('members', workspaceId), where: [['role', '==', 'admin']] };
+}
+
+/** Selects a user's open tasks, archived ones and those of archived projects included. */
+export function queryOpenAssignedTasks(workspaceId: string, userId: string): Query<'tasks'> {
+  const query = queryByWorkspace('tasks', workspaceId);
+  return {
+    ...query,
+    where: [
+      ...query.where,
+      ['assignee_ids', 'array-contains', userId],
+      ['completed_at', '==', null],
+    ],
+  };
+}
+
+/** Selects the pending invitations to `email`, which must be in lower case. */
+export function queryReceivedInvitations(email: string): Query<'invitations'> {
+  return {
+    collection: 'invitations',
+    parent: {},
+    where: [
+      ['email', '==', email],
+      ['status', '==', 'pending'],
+    ],
+  };
+}
+
+/** Selects the invitations of a workspace that an admin can renew or revoke. */
+export function queryUnansweredInvitations(workspaceId: string): Query<'invitations'> {
+  const query = queryByWorkspace('invitations', workspaceId);
+  return { ...query, where: [...query.where, ['status', 'in', ['pending', 'expired']]] };
+}
+
+/** Selects the invitations that a user sent after `since`, in all workspaces. */
+export function querySentInvitations(userId: string, since: Instant): Query<'invitations'> {
+  return {
+    collection: 'invitations',
+    parent: {},
+    where: [
+      ['invited_by', '==', userId],
+      ['sent_at', '>', since],
+    ],
+  };
+}
