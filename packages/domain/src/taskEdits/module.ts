@@ -1,8 +1,15 @@
+import { z } from 'zod';
+import type { RemovedFiles } from '../attachments/removedFiles';
 import { defineCommand, type FeatureModule } from '../commands/definitions';
+import { idSchema } from '../schemas';
+import { requireTask, taskReferenceSchema } from '../tasks/requireTask';
+import { deleteTask, purgeTaskJob } from './deleteTask';
+import { duplicateTask } from './duplicateTask';
 import { editBaseSchema, requireUnchangedTask } from './editBase';
 import { editTask, taskChangesSchema } from './editTask';
+import { setTaskArchived } from './setTaskArchived';
 
-const updateTask = defineCommand({
+const updateTaskCommand = defineCommand({
   schema: editBaseSchema.extend({ changes: taskChangesSchema }),
   permission: 'edit_tasks',
   summary: 'Edit a task',
@@ -12,4 +19,39 @@ const updateTask = defineCommand({
   },
 });
 
-export const taskEditsModule = { commands: { 'task.update': updateTask } } satisfies FeatureModule;
+const setTaskArchivedCommand = defineCommand({
+  schema: taskReferenceSchema.extend({ archived: z.boolean() }),
+  permission: 'edit_tasks',
+  summary: 'Archive or restore a task',
+  apply(context, payload): void {
+    setTaskArchived(context, requireTask(context, payload), payload.archived);
+  },
+});
+
+const duplicateTaskCommand = defineCommand({
+  schema: taskReferenceSchema.extend({ new_task_id: idSchema }),
+  permission: 'edit_tasks',
+  summary: 'Duplicate a task',
+  apply(context, payload): void {
+    duplicateTask(context, requireTask(context, payload), payload.new_task_id);
+  },
+});
+
+const deleteTaskCommand = defineCommand({
+  schema: taskReferenceSchema,
+  permission: 'edit_tasks',
+  summary: 'Delete a task',
+  apply(context, payload): RemovedFiles {
+    return deleteTask(context, requireTask(context, payload));
+  },
+});
+
+export const taskEditsModule = {
+  commands: {
+    'task.update': updateTaskCommand,
+    'task.set_archived': setTaskArchivedCommand,
+    'task.duplicate': duplicateTaskCommand,
+    'task.delete': deleteTaskCommand,
+  },
+  jobs: [purgeTaskJob],
+} satisfies FeatureModule;

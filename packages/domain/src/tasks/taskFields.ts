@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { compact, difference, pick } from 'es-toolkit';
 import { z } from 'zod';
 import type { WriteContext } from '../commands/context';
 import { requireWithinLimit } from '../commands/guards';
@@ -8,6 +8,8 @@ import { LIMITS } from '../limits';
 import { PRIORITIES, type TaskFields } from '../model/task';
 import { hasPermission } from '../permissions';
 import { createTextSchema, daySchema, idSchema, titleSchema, userIdSchema } from '../schemas';
+
+type References = Pick<TaskFields, 'assignee_ids' | 'label_ids' | 'category_id'>;
 
 /** The single-valued fields of a task. */
 export const taskValuesSchema = z.strictObject({
@@ -51,28 +53,50 @@ export function validateTaskFields(
   before: TaskFields,
   after: TaskFields,
 ): void {
-  const { transaction, workspaceId } = context;
-  const createKey = (id: string): DocumentKey => ({ workspace_id: workspaceId, id });
-
   const dateError = findDateError(after);
   if (dateError) throw new Refusal('invalid', dateError);
   requireWithinLimit(after.assignee_ids.length, LIMITS.assigneesPerTask, 'A task', 'assignees');
   requireWithinLimit(after.label_ids.length, LIMITS.labelsPerTask, 'A task', 'labels');
 
-  const assigneeKeys = difference(after.assignee_ids, before.assignee_ids).map(createKey);
-  if (
-    !transaction
-      .getMany('members', assigneeKeys)
-      .every(member => hasPermission(member?.role, 'edit_tasks'))
-  ) {
+  const added: References = {
+    assignee_ids: difference(after.assignee_ids, before.assignee_ids),
+    label_ids: difference(after.label_ids, before.label_ids),
+    category_id: after.category_id === before.category_id ? null : after.category_id,
+  };
+  const valid = filterValidReferences(context, added);
+  if (valid.assignee_ids.length < added.assignee_ids.length) {
     throw new Refusal('not_found', 'Only admins and members of this workspace can be assigned');
   }
-  const labelKeys = difference(after.label_ids, before.label_ids).map(createKey);
-  if (transaction.getMany('labels', labelKeys).includes(undefined)) {
+  if (valid.label_ids.length < added.label_ids.length) {
     throw new Refusal('not_found', 'That label was deleted');
   }
-  const newCategoryId = after.category_id === before.category_id ? null : after.category_id;
-  if (newCategoryId && !transaction.get('categories', createKey(newCategoryId))) {
+  if (added.category_id && !valid.category_id) {
     throw new Refusal('not_found', 'That category was deleted');
   }
+}
+
+/** Returns the fields of `source` for a new task, without references that are no longer valid. */
+export function copyTaskFields(context: WriteContext, source: TaskFields): TaskFields {
+  return {
+    ...pick(source, ['title', 'description', 'priority', 'start_date', 'due_date', 'recurrence']),
+    ...filterValidReferences(context, source),
+  };
+}
+
+/** Keeps the assignable members, and the labels and the category that exist. */
+function filterValidReferences(
+  { transaction, workspaceId }: WriteContext,
+  { assignee_ids, label_ids, category_id }: References,
+): References {
+  const createKey = (id: string): DocumentKey => ({ workspace_id: workspaceId, id });
+  const members = compact(transaction.getMany('members', assignee_ids.map(createKey)));
+  const labels = compact(transaction.getMany('labels', label_ids.map(createKey)));
+  const category = category_id ? transaction.get('categories', createKey(category_id)) : undefined;
+  return {
+    assignee_ids: members
+      .filter(member => hasPermission(member.role, 'edit_tasks'))
+      .map(member => member.id),
+    label_ids: labels.map(label => label.id),
+    category_id: category?.id ?? null,
+  };
 }

@@ -1,0 +1,43 @@
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
+import { AttachmentsSection } from '../attachments/AttachmentsSection';
+import { CommentsSection } from '../comments/CommentsSection';
+import { PlanSection } from '../plans/PlanSection';
+import { SubtasksSection } from '../subtasks/SubtasksSection';
+import type { TaskSectionProps } from '../tasks/taskProps';
+import { TimeSection } from '../time/TimeSection';
+
+const SECTIONS = {
+  Subtasks: SubtasksSection,
+  Attachments: AttachmentsSection,
+  '5W2H': PlanSection,
+  Time: TimeSection,
+  Comments: CommentsSection,
+} satisfies Record<string, ComponentType<TaskSectionProps>>;
+
+type SectionName = keyof typeof SECTIONS;
+
+const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
+
+/** The section chips and the selected section. Only that section is mounted and listening. */
+export function TaskSections(props: TaskSectionProps): ReactElement {
+  const [selectedName, setSelectedName] = useState<SectionName>('Subtasks');
+  const Section = SECTIONS[selectedName];
+  return (
+    <>
+      <ChipRow layout="scroll" role="tablist" label="Task sections">
+        {SECTION_NAMES.map(name => (
+          <Chip
+            key={name}
+            role="tab"
+            label={name}
+            isSelected={name === selectedName}
+            onPress={() => setSelectedName(name)}
+          />
+        ))}
+      </ChipRow>
+      <Section {...props} />
+    </>
+  );
+}
