@@ -1,4 +1,14 @@
-import type { FC } from 'react';
+import type { ReactElement } from 'react';
+import { useIsSelecting } from './selectionStore';
+import { SelectionToolbar } from './SelectionToolbar';
+import { useSelectionExit } from './useSelectionExit';
+
+interface SelectionBarProps {
+  projectId: string;
+}
 
 /** The bulk actions, at the bottom of the Board screen while cards are being selected. */
-export const SelectionBar: FC<{ projectId: string }> = () => null;
+export function SelectionBar({ projectId }: SelectionBarProps): ReactElement | null {
+  useSelectionExit(projectId);
+  return useIsSelecting() ? <SelectionToolbar projectId={projectId} /> : null;
+}

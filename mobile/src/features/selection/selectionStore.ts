@@ -1,15 +1,30 @@
-import { xor } from 'es-toolkit';
 import { create } from 'zustand';
 
 /** `taskIds` is null outside selection mode. */
-export const useSelectionStore = create<{ taskIds: string[] | null }>(() => ({ taskIds: null }));
+export const useSelectionStore = create<{ taskIds: ReadonlySet<string> | null }>(() => ({
+  taskIds: null,
+}));
 
 export function startSelection(): void {
-  useSelectionStore.setState({ taskIds: [] });
+  selectTasks([]);
+}
+
+/** Adds `addedIds` to the selection, and starts selection mode if necessary. */
+export function selectTasks(addedIds: string[]): void {
+  useSelectionStore.setState(({ taskIds }) => ({
+    taskIds: new Set([...(taskIds ?? []), ...addedIds]),
+  }));
 }
 
 export function toggleTaskSelection(taskId: string): void {
-  useSelectionStore.setState(({ taskIds }) => ({ taskIds: xor(taskIds ?? [], [taskId]) }));
+  const taskIds = new Set(useSelectionStore.getState().taskIds);
+  if (taskIds.has(taskId)) taskIds.delete(taskId);
+  else taskIds.add(taskId);
+  useSelectionStore.setState({ taskIds });
+}
+
+export function endSelection(): void {
+  useSelectionStore.setState({ taskIds: null });
 }
 
 export function useIsSelecting(): boolean {
