@@ -38,3 +38,8 @@ body,
 #root textarea {
   outline: none;
 }
+
+/* A native multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}

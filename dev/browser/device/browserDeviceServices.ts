@@ -20,5 +20,8 @@ export const browserDeviceServices: DeviceServices = {
   SheetTextInput: TextInput,
   getRegion: once(getBrowserRegion),
   playHaptic: noop,
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+  },
   hideSplashScreen: noop,
 };

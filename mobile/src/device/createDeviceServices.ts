@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { Platform } from 'react-native';
 import { version as appVersion } from '../../package.json';
 import type { DeviceServices, GoogleSignIn } from '../services/DeviceServices';
@@ -25,6 +26,8 @@ export function createDeviceServices(googleSignIn: GoogleSignIn): DeviceServices
     SheetTextInput,
     getRegion,
     playHaptic,
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     hideSplashScreen,
   };
 }

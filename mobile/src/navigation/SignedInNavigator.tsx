@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFileCleanup } from '../features/attachments/useFileCleanup';
 import { useProfileCreation } from '../features/auth/useProfileCreation';
 import { LinkHandler } from '../features/links/LinkHandler';
@@ -10,6 +10,7 @@ import { RunningTimerBar } from '../features/time/RunningTimerBar';
 import { TimerWatcher } from '../features/time/TimerWatcher';
 import { useOpenWorkspaceId } from '../store/useWorkspace';
 import { ScreenBannerContext } from '../ui/ScreenBannerContext';
+import { dismissActionToast } from '../ui/showToast';
 import { ACCOUNT_SCREENS, WORKSPACE_SCREENS } from './screens';
 import { StackNavigator } from './StackNavigator';
 
@@ -28,6 +29,8 @@ export function SignedInNavigator(): ReactElement {
   useRefusalToasts();
   useFileCleanup();
   usePushNotifications();
+  // An Undo must not outlive the workspace or the session that it would write to.
+  useEffect(() => dismissActionToast, [workspaceId]);
   return (
     <ScreenBannerContext value={BANNERS}>
       <StackNavigator key={workspaceId} screens={workspaceId ? WORKSPACE_SCREENS : ACCOUNT_SCREENS}>

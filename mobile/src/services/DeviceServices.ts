@@ -44,5 +44,7 @@ export interface DeviceServices {
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   getRegion(): Region;
   playHaptic(kind: HapticKind): void;
+  /** Applies the theme preference to system UI, such as the keyboard and the date picker. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
   hideSplashScreen(): void;
 }

@@ -15,3 +15,7 @@ export function showToast(toast: Toast): void {
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+export function dismissActionToast(): void {
+  if (useToastStore.getState().toast?.action) dismissToast();
+}

@@ -8,6 +8,7 @@ import type {
   CommandResult,
   CommandType,
 } from '@tidelane/domain/commands/registry';
+import type { Write } from '@tidelane/domain/data/write';
 import type { Instant } from '@tidelane/domain/model/base';
 import { v4 as createUuid } from 'uuid';
 import type { DocumentStore } from './DocumentStore';
@@ -26,6 +27,8 @@ export interface CommandOptions {
   workspaceId?: string;
   /** Pass the same id again to repeat a command without applying it twice. */
   commandId?: string;
+  /** Keeps a command that the phone itself refuses in the outbox, with its typed text. */
+  isKeptOnRefusal?: boolean;
 }
 
 export interface CommandDispatcherOptions {
@@ -64,19 +67,19 @@ export class CommandDispatcher {
     payload: CommandPayload<Type>,
     options: CommandOptions = {},
   ): string {
-    const { account, documents, outbox } = this.options;
     const command = this.createCommand(type, payload, options);
-    const { transaction } = applyCommand(parseCommand(command), {
-      reader: documents.reader,
-      account,
-      now: command.issued_at,
-      isServer: false,
-    });
-    outbox.appendCommand(
-      command,
-      transaction.listWrites().filter(write => write.collection !== 'jobs'),
-    );
-    return command.id;
+    try {
+      this.options.outbox.appendCommand(command, this.predictWrites(command));
+      return command.id;
+    } catch (error) {
+      if (options.isKeptOnRefusal && error instanceof Refusal) {
+        this.options.outbox.appendCommand(command, [], {
+          code: error.code,
+          message: error.message,
+        });
+      }
+      throw error;
+    }
   }
 
   /**
@@ -112,6 +115,18 @@ export class CommandDispatcher {
   subscribeToOutcomes(listener: OutcomeListener): () => void {
     this.outcomeListeners.add(listener);
     return () => this.outcomeListeners.delete(listener);
+  }
+
+  private predictWrites(command: Command): Write[] {
+    const { account, documents } = this.options;
+    const environment = {
+      reader: documents.reader,
+      account,
+      now: command.issued_at,
+      isServer: false,
+    };
+    const { transaction } = applyCommand(parseCommand(command), environment);
+    return transaction.listWrites().filter(write => write.collection !== 'jobs');
   }
 
   private emitOutcome(command: Command, outcome: CommandOutcome): void {

@@ -47,8 +47,8 @@ export class Outbox {
     return this.store.getState().entries.filter(isPending);
   }
 
-  appendCommand(command: Command, writes: Write[]): void {
-    const entry = { sequence: this.nextSequence++, command, writes, error: null };
+  appendCommand(command: Command, writes: Write[], error: OutboxError | null = null): void {
+    const entry = { sequence: this.nextSequence++, command, writes, error };
     this.store.setState(({ entries }) => ({ entries: [...entries, entry] }));
     void this.saveChanges([entry], []);
   }
