@@ -1,3 +1,5 @@
+const mobileConfig = require('./mobile/jest.config');
+
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: ['<rootDir>/dev/out/', '<rootDir>/backend/dist/'],
@@ -27,5 +29,6 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
     },
     { ...nodeProject, displayName: 'emulator', testMatch: ['<rootDir>/**/*.emulator.test.ts'] },
+    ...mobileConfig.projects,
   ],
 };

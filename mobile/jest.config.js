@@ -11,7 +11,10 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/',
   'firebase/',
   'lucide-react-native/',
+  'nanoid/',
+  'react-freeze/',
   'react-native',
+  'standard-navigation/',
   'uuid/',
 ];
 

@@ -1,7 +1,8 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
+import BootSplash from 'react-native-bootsplash';
 import { ENTRY_TIMEOUT_MS, loadEntry } from './loadEntry';
 
 const RENDER_TIMEOUT_MS = 60_000;
@@ -27,8 +28,29 @@ beforeAll(() => {
 
 async function mountApp() {
   render(<ReleaseApp />);
-  await screen.findByText('Tidelane', {}, { timeout: RENDER_TIMEOUT_MS });
+  await screen.findByText('Welcome back', {}, { timeout: RENDER_TIMEOUT_MS });
 }
+
+test('opens on the Sign in screen', async () => {
+  await mountApp();
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('hides the splash screen', async () => {
+  await mountApp();
+
+  expect(BootSplash.hide).toHaveBeenCalled();
+});
+
+test("shows an error when Google's prompt is cancelled", async () => {
+  GoogleSignin.signIn.mockResolvedValueOnce({ type: 'cancelled', data: null });
+  await mountApp();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue with Google' }));
+
+  expect(await screen.findByText(/cancel/i, {}, { timeout: RENDER_TIMEOUT_MS })).toBeOnTheScreen();
+});
 
 test('starts without a network request', async () => {
   await mountApp();
