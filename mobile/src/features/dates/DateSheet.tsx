@@ -1,12 +1,13 @@
 import { addDays, getWeekRange } from '@tidelane/domain/days';
 import type { Day } from '@tidelane/domain/model/base';
+import { spacing } from '@tidelane/theme';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/AppServices';
 import { useDayFormat } from '../../store/useDayFormat';
 import { useToday } from '../../store/useToday';
@@ -19,6 +20,8 @@ const MONDAY = 1;
 interface DateSheetProps {
   title: string;
   value: Day | null;
+  /** True when several tasks have different dates: "Clear" is offered although `value` is null. */
+  isMixed?: boolean;
   onChange(day: Day): void;
   /** Offers "Clear" while there is a value. */
   onClear?(): void;
@@ -31,6 +34,7 @@ interface DateSheetProps {
 export function DateSheet({
   title,
   value,
+  isMixed = false,
   onChange,
   onClear,
   findError,
@@ -71,7 +75,7 @@ export function DateSheet({
           onDismiss={() => setIsPickerShown(false)}
         />
       )}
-      <View role="menu">
+      <View role="menu" style={styles.menu}>
         {shortcuts.map(({ day, ...option }) => (
           <OptionRow
             key={option.label}
@@ -86,7 +90,7 @@ export function DateSheet({
           option={{ label: 'Choose a date', icon: CalendarDays }}
           onPress={() => setIsPickerShown(true)}
         />
-        {onClear && value !== null && (
+        {onClear && (value !== null || isMixed) && (
           <OptionRow
             role="menuitem"
             option={{ label: 'Clear', icon: CalendarOff }}
@@ -97,3 +101,5 @@ export function DateSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ menu: { marginHorizontal: -spacing.lg } });

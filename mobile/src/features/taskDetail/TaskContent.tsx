@@ -7,6 +7,7 @@ import { FormScrollView } from '../../ui/FormScrollView';
 import { TaskTimerButton } from '../time/TaskTimerButton';
 import { ArchivedNotice } from './ArchivedNotice';
 import { ColumnChip } from './ColumnChip';
+import { ConflictNotice } from './ConflictNotice';
 import { DescriptionCard } from './DescriptionCard';
 import { FieldCard } from './FieldCard';
 import { TaskSections } from './TaskSections';
@@ -16,23 +17,26 @@ interface TaskContentProps {
   task: Task;
 }
 
-/** The scrolling content of Task detail. */
+/** Task detail below its header. */
 export function TaskContent({ task }: TaskContentProps): ReactElement {
   const isReadOnly = !usePermission('edit_tasks', task.project_id) || task.archived;
   return (
-    <FormScrollView contentContainerStyle={styles.content}>
-      <ArchivedNotice task={task} />
-      <View>
-        <TitleField task={task} isReadOnly={isReadOnly} />
-        <View style={styles.statusRow}>
-          <ColumnChip task={task} isReadOnly={isReadOnly} />
-          <TaskTimerButton task={task} variant="labelled" />
+    <>
+      <ConflictNotice task={task} />
+      <FormScrollView contentContainerStyle={styles.content}>
+        <ArchivedNotice task={task} />
+        <View>
+          <TitleField task={task} isReadOnly={isReadOnly} />
+          <View style={styles.statusRow}>
+            <ColumnChip task={task} isReadOnly={isReadOnly} />
+            <TaskTimerButton task={task} variant="labelled" />
+          </View>
         </View>
-      </View>
-      <FieldCard task={task} isReadOnly={isReadOnly} />
-      <DescriptionCard task={task} isReadOnly={isReadOnly} />
-      <TaskSections task={task} isReadOnly={isReadOnly} />
-    </FormScrollView>
+        <FieldCard task={task} isReadOnly={isReadOnly} />
+        <DescriptionCard task={task} isReadOnly={isReadOnly} />
+        <TaskSections task={task} isReadOnly={isReadOnly} />
+      </FormScrollView>
+    </>
   );
 }
 

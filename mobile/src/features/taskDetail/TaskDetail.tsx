@@ -1,23 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { TaskParams } from '../../store/routes';
 import { useDocuments } from '../../store/useDocuments';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { ScreenBannerContext } from '../../ui/ScreenBannerContext';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenScrollView } from '../../ui/ScreenScrollView';
 import { LoadingState } from '../shell/LoadingState';
+import { Pane } from './Pane';
 import { TaskContent } from './TaskContent';
 import { TaskMenuButton } from './TaskMenuButton';
 import { useTask } from './useTask';
 
 interface TaskDetailProps extends TaskParams {
   onClose(): void;
-  /** Has a Close button in place of Back, and leaves the app's banners to the board. */
+  /** A pane has a Close button in place of Back. */
   isPane?: boolean;
 }
 
@@ -25,7 +25,7 @@ interface TaskDetailProps extends TaskParams {
 export function TaskDetail({ onClose, isPane = false, ...params }: TaskDetailProps): ReactElement {
   const state = useTask(params);
   const projectName = useDocuments(tables => tables.projects.get(params.projectId)?.name);
-  const banner = useContext(ScreenBannerContext);
+  const Container = isPane ? Pane : Screen;
 
   const header = (
     <ScreenHeader
@@ -41,26 +41,24 @@ export function TaskDetail({ onClose, isPane = false, ...params }: TaskDetailPro
   );
 
   return (
-    <ScreenBannerContext value={isPane ? null : banner}>
-      <Screen header={header}>
-        {state.status === 'ready' && <TaskContent key={state.task.id} task={state.task} />}
-        {state.status === 'loading' && (
-          <ScreenScrollView>
-            <LoadingState />
-          </ScreenScrollView>
-        )}
-        {state.status === 'error' && (
-          <ErrorState title="Could not load this task" onRetry={state.retry} />
-        )}
-        {state.status === 'deleted' && (
-          <EmptyState
-            icon={Trash}
-            tone="neutral"
-            title="This task was deleted"
-            action={{ label: isPane ? 'Back to the board' : 'Go back', onPress: onClose }}
-          />
-        )}
-      </Screen>
-    </ScreenBannerContext>
+    <Container header={header}>
+      {state.status === 'ready' && <TaskContent key={state.task.id} task={state.task} />}
+      {state.status === 'loading' && (
+        <ScreenScrollView>
+          <LoadingState />
+        </ScreenScrollView>
+      )}
+      {state.status === 'error' && (
+        <ErrorState title="Could not load this task" onRetry={state.retry} />
+      )}
+      {state.status === 'deleted' && (
+        <EmptyState
+          icon={Trash}
+          tone="neutral"
+          title="This task was deleted"
+          action={{ label: isPane ? 'Back to the board' : 'Go back', onPress: onClose }}
+        />
+      )}
+    </Container>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
+import { ActivitySection } from '../activity/ActivitySection';
 import { AttachmentsSection } from '../attachments/AttachmentsSection';
 import { CommentsSection } from '../comments/CommentsSection';
 import { PlanSection } from '../plans/PlanSection';
@@ -14,6 +15,7 @@ const SECTIONS = {
   '5W2H': PlanSection,
   Time: TimeSection,
   Comments: CommentsSection,
+  Activity: ActivitySection,
 } satisfies Record<string, ComponentType<TaskSectionProps>>;
 
 type SectionName = keyof typeof SECTIONS;

@@ -12,6 +12,8 @@ interface FieldRowProps {
   value?: string | null;
   /** Replaces an empty value. */
   placeholder?: string;
+  /** Before the value, such as a color dot or avatars. */
+  leading?: ReactNode;
   /** Without it the row is not a control. */
   onPress?(): void;
   /** Replaces the text of the value. */
@@ -24,6 +26,7 @@ export function FieldRow({
   label,
   value,
   placeholder = 'None',
+  leading,
   onPress,
   children,
 }: FieldRowProps): ReactElement {
@@ -37,6 +40,7 @@ export function FieldRow({
         </Text>
       </View>
       <View style={styles.value}>
+        {leading}
         {children || (
           <Text color={value ? 'default' : 'muted'} numberOfLines={2} style={styles.valueText}>
             {valueText}

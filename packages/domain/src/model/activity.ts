@@ -1,6 +1,32 @@
 import type { Instant, TaskDocument } from './base';
 
+/** Null stands for no value. Columns and categories are named as they were at the time. */
+export interface ValueChange {
+  field:
+    | 'title'
+    | 'description'
+    | 'priority'
+    | 'category'
+    | 'start_date'
+    | 'due_date'
+    | 'recurrence'
+    | 'column';
+  from: string | null;
+  to: string | null;
+}
+
+/** Holds the names of labels, and the user ids of assignees. */
+export interface ListChange {
+  field: 'labels' | 'assignees';
+  added: string[];
+  removed: string[];
+}
+
+export type ActivityChange = ValueChange | ListChange | { field: 'archived'; to: boolean };
+
+/** What one command changed in one task. */
 export interface Activity extends TaskDocument {
   actor_id: string;
   created_at: Instant;
+  changes: ActivityChange[];
 }

@@ -6,3 +6,6 @@ export interface Label extends WorkspaceDocument {
 }
 
 export type Category = Label;
+
+/** Labels and categories have the same fields and rules, so they share their code. */
+export type LabelCollection = 'labels' | 'categories';

@@ -41,4 +41,6 @@ export interface Task extends ProjectDocument, TaskFields {
   source_task_id: string | null;
   /** The occurrence that completing this repeating task created. */
   next_task_id: string | null;
+  /** True on an occurrence of a repeating task until the task or its content first changes. */
+  is_untouched?: boolean;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { recordActivity } from '../activity/recordActivity';
 import type { RemovedFiles } from '../attachments/removedFiles';
 import { defineCommand, type FeatureModule } from '../commands/definitions';
 import { idSchema } from '../schemas';
@@ -53,5 +54,6 @@ export const taskEditsModule = {
     'task.duplicate': duplicateTaskCommand,
     'task.delete': deleteTaskCommand,
   },
+  serverReactions: [recordActivity],
   jobs: [purgeTaskJob],
 } satisfies FeatureModule;
