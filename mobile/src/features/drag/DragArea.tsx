@@ -1,0 +1,80 @@
+import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from './dragTypes';
+import { LiftedItem } from './LiftedItem';
+import type { Drag } from './useDrag';
+import { useDragGesture } from './useDragGesture';
+import { useDragInterruptions } from './useDragInterruptions';
+
+/** The worklets that a release runs. Memoize them. */
+export interface DropResolver<Target> {
+  /** Returns plain data that describes the current drop target, or null when there is none. */
+  getTarget(): Target | null;
+  /** Returns where the item settles, or null to fade it out. A cancelled drag has no `target`. */
+  getDestination?(target: Target | null): Point | null;
+}
+
+interface DragAreaProps<Item, Target> extends DropResolver<Target> {
+  drag: Drag<Item>;
+  /** Renders the copy of the item that follows the finger. */
+  renderLifted(item: Item): ReactNode;
+  /** Not called for a cancelled drag or a release without a target. */
+  onDrop(item: Item, target: Target): void;
+  children: ReactNode;
+}
+
+/** The region within which `Draggable`s move. It fills its parent and is the coordinate origin. */
+export function DragArea<Item, Target>({
+  drag,
+  getTarget,
+  getDestination,
+  renderLifted,
+  onDrop,
+  children,
+}: DragAreaProps<Item, Target>): ReactElement {
+  const { lift, isLifted, release, markReleased } = drag;
+  const latestProps = useRef({ lift, onDrop });
+  useLayoutEffect(() => {
+    latestProps.current = { lift, onDrop };
+  });
+
+  const finishDrag = useCallback(
+    (target: Target | null) => {
+      const props = latestProps.current;
+      if (props.lift && target !== null) props.onDrop(props.lift.item, target);
+      markReleased();
+    },
+    [markReleased],
+  );
+
+  const releaseItem = useCallback(
+    (isCancelled: boolean) => {
+      'worklet';
+      const target = isCancelled ? null : getTarget();
+      isLifted.set(false);
+      scheduleOnRN(finishDrag, target);
+      release.set({ destination: getDestination?.(target) ?? null });
+    },
+    [finishDrag, getDestination, getTarget, isLifted, release],
+  );
+
+  const gesture = useDragGesture(drag, releaseItem);
+  useDragInterruptions(drag);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View ref={drag.areaRef} collapsable={false} style={styles.area}>
+        {children}
+        {lift && (
+          <LiftedItem key={lift.id} drag={drag} lift={lift}>
+            {renderLifted(lift.item)}
+          </LiftedItem>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ area: { flex: 1 } });
