@@ -1,0 +1,48 @@
+import { compact } from 'es-toolkit';
+import type { WriteContext } from '../commands/context';
+import type { DocumentKey } from '../data/paths';
+import type { ProjectDocument } from '../model/base';
+import type { Task } from '../model/task';
+import { deleteTask } from '../taskEdits/deleteTask';
+import { isOpen } from '../tasks/progress';
+
+const CONTENT_COLLECTIONS = [
+  'subtasks',
+  'checklist_items',
+  'comments',
+  'attachments',
+  'plans',
+  'time_entries',
+] as const;
+
+/** A reaction that clears `is_untouched` on each task that changed or whose content was written. */
+export function markTouchedOccurrences(context: WriteContext): void {
+  const { transaction } = context;
+  const updatedTaskKeys = transaction
+    .listChanges('tasks')
+    .filter(change => change.before)
+    .map(change => change.key);
+  const parentTaskKeys = CONTENT_COLLECTIONS.flatMap(name => transaction.listChanges(name)).flatMap(
+    ({ after }) => (after ? [createTaskKey(after, after.task_id)] : []),
+  );
+  for (const task of findUntouchedTasks(context, [...updatedTaskKeys, ...parentTaskKeys])) {
+    transaction.update('tasks', task, { is_untouched: false });
+  }
+}
+
+/** A reaction that deletes the untouched next occurrence of each task that was just reopened. */
+export function deleteUntouchedOccurrences(context: WriteContext): void {
+  const occurrenceKeys = context.transaction.listChanges('tasks').flatMap(({ before, after }) => {
+    const isReopened = before && after && !isOpen(before) && isOpen(after) && !after.archived;
+    return isReopened && after.next_task_id ? [createTaskKey(after, after.next_task_id)] : [];
+  });
+  for (const task of findUntouchedTasks(context, occurrenceKeys)) deleteTask(context, task);
+}
+
+function findUntouchedTasks({ transaction }: WriteContext, keys: DocumentKey[]): Task[] {
+  return compact(transaction.getMany('tasks', keys)).filter(task => task.is_untouched);
+}
+
+function createTaskKey({ workspace_id, project_id }: ProjectDocument, id: string): DocumentKey {
+  return { workspace_id, project_id, id };
+}
