@@ -37,6 +37,17 @@ export function getNeighborsAt(items: readonly { id: string }[], index: number):
   return { previous_id: items[index - 1]?.id ?? null, next_id: items[index]?.id ?? null };
 }
 
+/**
+ * Returns the index of the slot right after the previous neighbor or, when `items` lacks it, right
+ * before the next one. With neither, it is the last slot.
+ */
+export function findSlotIndex(items: readonly { id: string }[], neighbors: Neighbors): number {
+  const previousIndex = items.findIndex(item => item.id === neighbors.previous_id);
+  if (previousIndex >= 0) return previousIndex + 1;
+  const nextIndex = items.findIndex(item => item.id === neighbors.next_id);
+  return nextIndex >= 0 ? nextIndex : items.length;
+}
+
 /** Adapts a list that is already loaded. */
 export function createSiblings<Item extends Positioned>(
   items: Item[],
@@ -66,9 +77,7 @@ export function allocatePosition<Item extends Positioned>(
   if (!isNeighborMissing && hasGap(previous, next)) return getPositionBetween(previous, next);
 
   const items = [...siblings.listAll()].sort(comparePositions);
-  const slotIndex = previous
-    ? items.findIndex(item => item.id === previous.id) + 1
-    : items.findIndex(item => item.id === next?.id);
+  const slotIndex = findSlotIndex(items, neighbors);
   if (hasGap(items[slotIndex - 1], items[slotIndex])) {
     return getPositionBetween(items[slotIndex - 1], items[slotIndex]);
   }

@@ -1,14 +1,19 @@
+import { z } from 'zod';
 import type { WriteContext } from '../commands/context';
 import { Refusal } from '../commands/Refusal';
 import type { Column } from '../model/column';
 import { requireActiveProject } from '../projects/requireProject';
+import { idSchema } from '../schemas';
 
-export interface ColumnReference {
-  project_id: string;
-  column_id: string;
+export const columnReferenceSchema = z.strictObject({ project_id: idSchema, column_id: idSchema });
+
+export type ColumnReference = z.infer<typeof columnReferenceSchema>;
+
+export function getColumnReference(column: Column): ColumnReference {
+  return { project_id: column.project_id, column_id: column.id };
 }
 
-/** Returns a column of an active project that is not being deleted. */
+/** Returns a column of an active project that has not been deleted. */
 export function requireColumn(
   context: WriteContext,
   { project_id, column_id }: ColumnReference,

@@ -5,6 +5,6 @@ export interface Column extends ProjectDocument {
   position: number;
   is_done: boolean;
   wip_limit: number | null;
-  /** Set while the column is being deleted: the column that receives its tasks. */
+  /** Marks the tombstone of a deleted column, and names the column that receives its tasks. */
   merge_target_id: string | null;
 }

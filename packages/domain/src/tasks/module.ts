@@ -3,6 +3,8 @@ import { defineCommand, type FeatureModule } from '../commands/definitions';
 import { requireUnusedId } from '../commands/guards';
 import { neighborsSchema } from '../ordering';
 import { idSchema, titleSchema } from '../schemas';
+import { editBaseSchema, requireUnchangedTask } from '../taskEdits/editBase';
+import { editTask } from '../taskEdits/editTask';
 import { insertTask } from './insertTask';
 import { moveTask } from './moveTask';
 import { requireTask, taskReferenceSchema } from './requireTask';
@@ -30,8 +32,10 @@ const createTaskCommand = defineCommand({
   },
 });
 
+const destinationSchema = neighborsSchema.extend({ column_id: idSchema });
+
 const moveTaskCommand = defineCommand({
-  schema: taskReferenceSchema.extend({ column_id: idSchema, ...neighborsSchema.shape }),
+  schema: taskReferenceSchema.extend(destinationSchema.shape),
   permission: 'edit_tasks',
   summary: 'Move a card',
   apply(context, payload): void {
@@ -39,6 +43,28 @@ const moveTaskCommand = defineCommand({
   },
 });
 
+/** A drag between people lanes. It is one command, so that a conflict refuses both of its parts. */
+const moveToLaneCommand = defineCommand({
+  schema: editBaseSchema.extend({
+    add_assignee_ids: assigneeIdsSchema,
+    remove_assignee_ids: assigneeIdsSchema,
+    destination: destinationSchema.optional(),
+  }),
+  permission: 'edit_tasks',
+  summary: 'Reassign a card',
+  apply(context, payload): void {
+    const { project_id, add_assignee_ids, remove_assignee_ids, destination } = payload;
+    const changes = { add_assignee_ids, remove_assignee_ids };
+    const task = editTask(context, requireUnchangedTask(context, payload), changes);
+    if (!destination) return;
+    moveTask(context, task, requireColumn(context, { project_id, ...destination }), destination);
+  },
+});
+
 export const tasksModule = {
-  commands: { 'task.create': createTaskCommand, 'task.move': moveTaskCommand },
+  commands: {
+    'task.create': createTaskCommand,
+    'task.move': moveTaskCommand,
+    'task.move_to_lane': moveToLaneCommand,
+  },
 } satisfies FeatureModule;

@@ -1,0 +1,58 @@
+import type { Task } from '@tidelane/domain/model/task';
+import {
+  findOrigin,
+  resolveDestination,
+  type Destination,
+  type MoveTarget,
+} from '@tidelane/domain/tasks/destinations';
+import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
+import type { Tables } from '@tidelane/sync/DocumentStore';
+import { isEqual } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useCommands } from '../../store/useCommands';
+import { useSession } from '../../store/useSession';
+import { showToast } from '../../ui/showToast';
+import { selectTasksByColumn } from './boardSelectors';
+
+export type MoveTask = (task: Task, target: MoveTarget) => void;
+
+/** Returns the stable function that moves a card, says where it went and offers Undo. */
+export function useMoveTask(): MoveTask {
+  const { dispatch } = useCommands();
+  const getTables = useSession().documents.tables.getState;
+
+  return useMemo(() => {
+    /** Returns the slot that the task left, or null when it did not move. */
+    function dispatchMove(task: Task, target: MoveTarget): Destination | null {
+      const tasksByColumn = selectTasksByColumn(getTables(), task.project_id);
+      const origin = findOrigin(tasksByColumn, task.id);
+      const destination = resolveDestination(tasksByColumn, task.id, target);
+      if (!origin) showToast({ message: 'This card is no longer on the board' });
+      if (!origin || isEqual(origin, destination)) return null;
+      return dispatch('task.move', { ...getTaskReference(task), ...destination }) ? origin : null;
+    }
+
+    return function moveTask(task, target) {
+      const origin = dispatchMove(task, target);
+      if (!origin) return;
+      showToast({
+        message: describeMove(getTables(), task, origin.column_id, target.columnId),
+        action: {
+          label: 'Undo',
+          onPress: () => dispatchMove(task, { columnId: origin.column_id, slot: origin }),
+        },
+      });
+    };
+  }, [dispatch, getTables]);
+}
+
+function describeMove(
+  tables: Tables,
+  task: Task,
+  fromColumnId: string,
+  toColumnId: string,
+): string {
+  if (fromColumnId !== toColumnId) return `Moved to ${tables.columns.get(toColumnId)?.name}`;
+  const tasks = selectTasksByColumn(tables, task.project_id).get(toColumnId) ?? [];
+  return `Moved to position ${tasks.findIndex(({ id }) => id === task.id) + 1} of ${tasks.length}`;
+}
