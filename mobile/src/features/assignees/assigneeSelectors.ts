@@ -1,10 +1,14 @@
+import type { Task } from '@tidelane/domain/model/task';
 import { isOpen } from '@tidelane/domain/tasks/progress';
-import { groupByAssignee } from '@tidelane/domain/team/groupByAssignee';
+import { groupByAssignee, type AssigneeId } from '@tidelane/domain/team/groupByAssignee';
+import type { Tables } from '@tidelane/sync/DocumentStore';
 import {
   createTableSelector,
   selectActiveTasks,
   selectAssignableMembers,
 } from '../../store/selectors';
+
+const NO_TASKS: Task[] = [];
 
 /** The open, unarchived tasks of the unarchived projects. */
 export const selectOpenTasks = createTableSelector([selectActiveTasks], tasks =>
@@ -19,3 +23,8 @@ export const selectOpenTasksByAssignee = createTableSelector(
       members.map(member => member.id),
     ),
 );
+
+/** An assignee's open tasks, in no particular order. */
+export function selectAssignedTasks(tables: Tables, assigneeId: AssigneeId): Task[] {
+  return selectOpenTasksByAssignee(tables).get(assigneeId) ?? NO_TASKS;
+}

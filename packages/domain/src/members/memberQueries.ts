@@ -48,3 +48,15 @@ export function querySentInvitations(userId: string, since: Instant): Query<'inv
     ],
   };
 }
+
+/** Selects the invitations that are still `pending` although `now` has reached their expiry. */
+export function queryInvitationsToExpire(now: Instant): Query<'invitations'> {
+  return {
+    collection: 'invitations',
+    parent: {},
+    where: [
+      ['status', '==', 'pending'],
+      ['expires_at', '<=', now],
+    ],
+  };
+}

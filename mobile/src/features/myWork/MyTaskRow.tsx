@@ -1,0 +1,45 @@
+import type { Task } from '@tidelane/domain/model/task';
+import { memo, type ReactElement } from 'react';
+import { selectProjectColumns } from '../../store/selectors';
+import { useDocuments } from '../../store/useDocuments';
+import { Checkbox } from '../../ui/Checkbox';
+import { TaskRow } from '../team/TaskRow';
+import { TaskTimerButton } from '../time/TaskTimerButton';
+import { useCompleteTask } from './useCompleteTask';
+
+interface MyTaskRowProps {
+  task: Task;
+  /** Which of the task's locations the row names. */
+  caption: 'project' | 'column';
+}
+
+/** A row of My work. It can complete the task when the task's board has a done column. */
+export const MyTaskRow = memo(function MyTaskRow({ task, caption }: MyTaskRowProps): ReactElement {
+  const completeTask = useCompleteTask();
+  const location = useDocuments(tables =>
+    caption === 'project'
+      ? tables.projects.get(task.project_id)
+      : tables.columns.get(task.column_id),
+  );
+  const doneColumn = useDocuments(tables =>
+    selectProjectColumns(tables, task.project_id).find(column => column.is_done),
+  );
+  return (
+    <TaskRow
+      task={task}
+      caption={location?.name}
+      leading={
+        doneColumn && (
+          <Checkbox
+            label={`Complete ${task.title}`}
+            isLabelHidden
+            shape="circle"
+            isChecked={false}
+            onChange={() => completeTask(task, doneColumn)}
+          />
+        )
+      }
+      trailing={<TaskTimerButton task={task} variant="icon" />}
+    />
+  );
+});
