@@ -5,15 +5,17 @@ import { Session } from '@tidelane/sync/Session';
 import { waitForState } from '@tidelane/sync/waitForState';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
+import type { StoreApi } from 'zustand/vanilla';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators';
 import { EMULATOR_ADDRESS } from '../emulators/environment';
 import { MemoryStorage } from './MemoryStorage';
 import type { TestAccount } from './testAccount';
 
 const WAIT_TIMEOUT_MS = 45_000;
+const RECONNECT_INTERVAL_MS = 8_000;
 
 export interface TestDeviceOptions {
   storage?: MemoryStorage;
@@ -48,17 +50,30 @@ export class TestDevice {
   }
 
   waitForTables(predicate: (tables: Tables) => boolean): Promise<void> {
-    return waitForState(this.session.documents.tables, predicate, WAIT_TIMEOUT_MS);
+    return this.waitForState(this.session.documents.tables, predicate);
+  }
+
+  /**
+   * The emulator sometimes corrupts a gRPC stream, after which the Node SDK backs off for a minute.
+   * A long wait therefore opens a new stream.
+   */
+  async waitForState<State>(
+    store: StoreApi<State>,
+    predicate: (state: State) => boolean,
+  ): Promise<void> {
+    const timer = setInterval(() => void this.reopenStream(), RECONNECT_INTERVAL_MS);
+    await waitForState(store, predicate, WAIT_TIMEOUT_MS).finally(() => clearInterval(timer));
+  }
+
+  async reopenStream(): Promise<void> {
+    await disableNetwork(this.firebase.firestore);
+    if (this.session.state.getState().isOnline) await enableNetwork(this.firebase.firestore);
   }
 
   /** Resolves once the workspace is loaded. */
   async openWorkspace(workspaceId: string): Promise<void> {
     const { status } = this.session.openWorkspace(workspaceId);
-    await waitForState(
-      status,
-      state => state.isStructureLoaded && state.areTasksLoaded,
-      WAIT_TIMEOUT_MS,
-    );
+    await this.waitForState(status, state => state.isStructureLoaded && state.areTasksLoaded);
   }
 
   /** Closes the app and starts it again on the same storage. */

@@ -1,6 +1,5 @@
 import { getDocumentPath } from '@tidelane/domain/data/paths';
 import { RETENTION_MS } from '@tidelane/domain/limits';
-import { waitForState } from '@tidelane/sync/waitForState';
 import { range } from 'es-toolkit';
 import { writeDocuments } from '../../dev/data/benchWorkspace';
 import { database } from '../../dev/data/server';
@@ -21,10 +20,9 @@ const createTitles = count => range(count).map(index => ({ title: `Task ${index}
 async function createSavedBoard() {
   const board = await createBoardOnDevice();
   await pollUntil(async () => findKey(board.device, 'tasks/cursor') !== undefined);
-  await waitForState(
+  await board.device.waitForState(
     board.device.session.memberships.store,
     state => state.memberships !== null,
-    30_000,
   );
   board.device.session.stop();
   return board;
@@ -97,10 +95,10 @@ test('a cursor older than the tombstones reloads the tasks', async () => {
 test("losing a membership removes the workspace's copy from the device", async () => {
   const { workspace, device } = await createSavedBoard();
   await device.restart();
-  await waitForState(device.session.state, state => state.isLinkUp, 30_000);
+  await device.waitForState(device.session.state, state => state.isLinkUp);
 
   await workspace.admin.execute(workspace.id, 'workspace.delete', {});
-  await waitForState(device.session.state, state => state.lostMembership !== null, 30_000);
+  await device.waitForState(device.session.state, state => state.lostMembership !== null);
   await device.session.flushSaves();
 
   expect(device.tables.tasks.size).toBe(0);

@@ -55,7 +55,6 @@ export class Session {
   private readonly client: CommandClient;
   private readonly accountCopy: SavedCopy;
   private readonly accountWatches: WatchRegistry;
-  private stopMemberships: (() => void) | undefined;
   private isStopped = false;
 
   constructor(private readonly options: SessionOptions) {
@@ -95,7 +94,7 @@ export class Session {
     const lastMembership = memberships?.find(
       ({ workspace_id }) => workspace_id === savedValues?.[0],
     );
-    this.stopMemberships = this.memberships.startListening();
+    this.memberships.startListening();
     // Sending waits for the saved copy, so that an applied command has documents to confirm.
     if (lastMembership) await this.openWorkspace(lastMembership.workspace_id).restored;
     this.commands.sender.setEnabled(this.state.getState().isOnline);
@@ -111,6 +110,7 @@ export class Session {
       documents: this.documents,
       savedCopy: this.createSavedCopy(workspaceId),
       fetchServerTime: () => this.client.fetchServerTime(),
+      onAccessDenied: () => this.memberships.dropMembership(workspaceId),
     });
     this.state.setState({ workspace, lostMembership: null });
     return workspace;
@@ -153,7 +153,7 @@ export class Session {
     if (this.isStopped) return;
     this.isStopped = true;
     this.commands.sender.stop();
-    this.stopMemberships?.();
+    this.memberships.stopListening();
     this.accountWatches.stopAll();
     const { workspace, isOnline } = this.state.getState();
     workspace?.stop();

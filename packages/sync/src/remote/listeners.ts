@@ -24,6 +24,7 @@ export function listenToQuery<C extends Collection>(
   firestore: Firestore,
   query: Query<C>,
   handleUpdate: UpdateHandler<C>,
+  handleDenial?: () => void,
 ): Unsubscribe {
   return subscribeWithRetry(handleError =>
     onSnapshot(
@@ -39,7 +40,10 @@ export function listenToQuery<C extends Collection>(
           ids: snapshot.docs.map(document => document.id),
           isFromServer: !snapshot.metadata.fromCache,
         }),
-      handleError,
+      error => {
+        handleError();
+        if (error.code === 'permission-denied') handleDenial?.();
+      },
     ),
   );
 }

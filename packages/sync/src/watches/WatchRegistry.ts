@@ -27,9 +27,9 @@ export class WatchRegistry {
     private readonly savedCopy: SavedCopy,
   ) {}
 
-  watchQuery(query: Query): WatchHandle {
+  watchQuery(query: Query, handleDenial?: () => void): WatchHandle {
     return this.acquireWatch(query, handleUpdate =>
-      listenToQuery(this.firestore, query, handleUpdate),
+      listenToQuery(this.firestore, query, handleUpdate, handleDenial),
     );
   }
 

@@ -16,6 +16,7 @@ export interface WorkspaceSyncOptions {
   documents: DocumentStore;
   savedCopy: SavedCopy;
   fetchServerTime(): Promise<Instant>;
+  onAccessDenied(): void;
 }
 
 /** Each flag is true once the data is there, from the saved copy or from the server. */
@@ -100,10 +101,11 @@ export class WorkspaceSync {
   }
 
   private watchStructure(): WatchHandle[] {
-    const collections = ['columns', 'members', 'labels', 'categories'] as const;
+    const collections = ['columns', 'labels', 'categories'] as const;
     return [
       this.watches.watchDocument('workspaces', { id: this.id }),
       this.watches.watchQuery(queryProjects(this.id)),
+      this.watches.watchQuery(queryByWorkspace('members', this.id), this.options.onAccessDenied),
       ...collections.map(collection =>
         this.watches.watchQuery(queryByWorkspace(collection, this.id)),
       ),
