@@ -140,7 +140,8 @@ service cloud.firestore {
     }
 
     match /invitations/{invitationId} {
-      allow read: if hasVerifiedEmail(resource.data.email) || isAdmin(resource.data.workspace_id);
+      allow read: if (hasVerifiedEmail(resource.data.email) && resource.data.status == 'pending')
+        || isAdmin(resource.data.workspace_id);
     }
 
     match /workspaces/{workspaceId} {
@@ -154,7 +155,7 @@ service cloud.firestore {
       match /projects/{projectId}/{collectionId}/{documentId} {
         allow read: if collectionId in [
             'columns', 'tasks', 'subtasks', 'checklist_items', 'comments',
-            'attachments', 'plans', 'time_entries', 'activity'
+            'attachments', 'plans', 'time_entries', 'time_totals', 'activity'
           ]
           && isMember(workspaceId);
       }
@@ -195,6 +196,10 @@ service cloud.firestore {
     }
 
     match /{parentPath=**}/time_entries/{documentId} {
+      allow list: if isMember(resource.data.workspace_id);
+    }
+
+    match /{parentPath=**}/time_totals/{documentId} {
       allow list: if isMember(resource.data.workspace_id);
     }
 

@@ -7,6 +7,7 @@ import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { browserDeviceServices } from './device/browserDeviceServices';
 import { installBackButton } from './device/installBackButton';
+import { installMailbox } from './device/installMailbox';
 
 /** Defined in vite.config.ts. */
 declare const TIDELANE_PORT_BASE: number;
@@ -30,6 +31,7 @@ document.addEventListener(
 );
 
 installBackButton();
+installMailbox(firebase.auth);
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');

@@ -35,6 +35,7 @@ export const PROJECT_COLLECTIONS = [
   'attachments',
   'plans',
   'time_entries',
+  'time_totals',
   'activity',
 ];
 

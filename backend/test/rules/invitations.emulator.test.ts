@@ -27,7 +27,13 @@ const createInviteeClient = (email = INVITEE_EMAIL) =>
   createClient(INVITEE_ID, { email, email_verified: true });
 const getInvitation = client => getDoc(doc(client, INVITATION_PATH));
 const queryByInviteeEmail = client =>
-  getDocs(query(collection(client, 'invitations'), where('email', '==', INVITEE_EMAIL)));
+  getDocs(
+    query(
+      collection(client, 'invitations'),
+      where('email', '==', INVITEE_EMAIL),
+      where('status', '==', 'pending'),
+    ),
+  );
 
 setUpRulesEnvironment();
 

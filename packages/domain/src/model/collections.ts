@@ -12,7 +12,7 @@ import type { Receipt } from './receipt';
 import type { SavedView } from './savedView';
 import type { ChecklistItem, Subtask } from './subtask';
 import type { Task } from './task';
-import type { TimeEntry, TimerState } from './timeEntry';
+import type { TimeEntry, TimerState, TimeTotal } from './timeEntry';
 import type { User } from './user';
 import type { Workspace } from './workspace';
 
@@ -40,6 +40,7 @@ export interface Documents {
   attachments: Attachment;
   plans: Plan;
   time_entries: TimeEntry;
+  time_totals: TimeTotal;
   activity: Activity;
 }
 
@@ -70,6 +71,7 @@ export const COLLECTION_PARENTS: Record<Collection, ParentKind> = {
   attachments: 'project',
   plans: 'project',
   time_entries: 'project',
+  time_totals: 'project',
   activity: 'project',
 };
 
