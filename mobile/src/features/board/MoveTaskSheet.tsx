@@ -30,7 +30,12 @@ export function MoveTaskSheet({ task, onClose }: MoveTaskSheetProps): ReactEleme
 
   return (
     <Sheet visible title="Move to…" subtitle={task.title} onClose={onClose}>
-      <SegmentedControl label="Position" options={SLOT_OPTIONS} value={slot} onChange={setSlot} />
+      <SegmentedControl
+        label="Position"
+        options={SLOT_OPTIONS}
+        value={slot}
+        onChange={value => setSlot(value)}
+      />
       <ColumnOptions
         role="menuitem"
         columns={columns}
