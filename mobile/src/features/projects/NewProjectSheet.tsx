@@ -1,6 +1,6 @@
 import { projectFieldsSchema } from '@tidelane/domain/projects/insertProject';
 import { palette } from '@tidelane/theme';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAppNavigation } from '../../store/routes';
 import { useCommands } from '../../store/useCommands';
@@ -10,6 +10,7 @@ import { Sheet } from '../../ui/Sheet';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { ImportButton } from './ImportButton';
 import { ProjectFormFields } from './ProjectFormFields';
+import { ProjectSourceFields, type ProjectSource } from './ProjectSourceFields';
 
 interface NewProjectSheetProps {
   onClose(): void;
@@ -20,6 +21,7 @@ export function NewProjectSheet({ onClose }: NewProjectSheetProps): ReactElement
   const navigation = useAppNavigation();
   const { dispatch } = useCommands();
   const projectCount = useDocuments(tables => tables.projects.size);
+  const [source, setSource] = useState<ProjectSource>({ projectId: null, includesTasks: false });
   const form = useSchemaForm({
     schema: projectFieldsSchema,
     defaultValues: {
@@ -31,7 +33,15 @@ export function NewProjectSheet({ onClose }: NewProjectSheetProps): ReactElement
 
   const submitForm = form.handleSubmit(fields => {
     const projectId = createUuid();
-    if (!dispatch('project.create', { ...fields, project_id: projectId })) return;
+    const project = { ...fields, project_id: projectId };
+    const commandId = source.projectId
+      ? dispatch('project.copy', {
+          ...project,
+          source_project_id: source.projectId,
+          include_tasks: source.includesTasks,
+        })
+      : dispatch('project.create', project);
+    if (!commandId) return;
     onClose();
     navigation.navigate('Board', { projectId });
   });
@@ -44,6 +54,7 @@ export function NewProjectSheet({ onClose }: NewProjectSheetProps): ReactElement
       footer={<Button label="Create project" onPress={submitForm} />}
     >
       <ProjectFormFields form={form} onSubmit={submitForm} />
+      <ProjectSourceFields source={source} onChange={setSource} />
       <ImportButton onNavigate={onClose} />
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { requireWithinLimit } from '../commands/guards';
 import { LIMITS } from '../limits';
 import type { Attachment } from '../model/attachment';
 import type { Role } from '../model/member';
 import type { Task } from '../model/task';
-import { requireWithinLimit } from '../commands/guards';
 import { hasPermission } from '../permissions';
 import { createRequiredTextSchema } from '../schemas';
 import type { TaskKey } from '../tasks/taskScope';

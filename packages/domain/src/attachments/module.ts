@@ -5,12 +5,8 @@ import { Refusal } from '../commands/Refusal';
 import { idSchema } from '../schemas';
 import { requireTask, taskReferenceSchema } from '../tasks/requireTask';
 import { getTaskScope } from '../tasks/taskScope';
-import {
-  attachedFileSchema,
-  canDeleteAttachment,
-  getStorageKey,
-  requireAttachmentCapacity,
-} from './attachmentRules';
+import { attachedFileSchema, canDeleteAttachment, getStorageKey } from './attachmentRules';
+import { insertAttachment } from './insertAttachment';
 import type { RemovedFiles } from './removedFiles';
 
 const attachmentReferenceSchema = taskReferenceSchema.extend({ attachment_id: idSchema });
@@ -23,23 +19,13 @@ const createAttachment = defineCommand({
   }),
   permission: 'edit_tasks',
   summary: 'Attach a file',
-  apply(context, { attachment_id: id, project_id, task_id, ...file }): void {
-    const { transaction } = context;
+  apply(context, { attachment_id: id, project_id, task_id, storage_key, ...file }): void {
     const task = requireTask(context, { project_id, task_id });
-    if (file.storage_key !== getStorageKey(task, id)) {
+    if (storage_key !== getStorageKey(task, id)) {
       throw new Refusal('forbidden', 'This file was not uploaded to this task');
     }
-    const key = { ...getTaskScope(task), id };
-    requireUnusedId(context, 'attachments', key);
-    requireAttachmentCapacity(task);
-
-    transaction.create('attachments', {
-      ...key,
-      ...file,
-      uploaded_by: context.actorId,
-      created_at: context.now,
-    });
-    transaction.update('tasks', task, { attachment_count: task.attachment_count + 1 });
+    requireUnusedId(context, 'attachments', { ...getTaskScope(task), id });
+    insertAttachment(context, task, id, file);
   },
 });
 

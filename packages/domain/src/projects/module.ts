@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listRemovedFiles, type RemovedFiles } from '../attachments/removedFiles';
 import { defineCommand, type FeatureModule, type JobDefinition } from '../commands/definitions';
 import { deletePage, enqueueJob } from '../commands/jobs';
+import { copyProject, copyProjectJob } from '../copying/copyProject';
 import { queryByProject, type ProjectScope } from '../data/scopeQueries';
 import { PROJECT_COLLECTIONS } from '../model/collections';
 import { idSchema } from '../schemas';
@@ -70,9 +71,10 @@ const deleteProject = defineCommand({
 export const projectsModule = {
   commands: {
     'project.create': createProject,
+    'project.copy': copyProject,
     'project.update': updateProject,
     'project.set_archived': setProjectArchived,
     'project.delete': deleteProject,
   },
-  jobs: [purgeProjectJob],
+  jobs: [copyProjectJob, purgeProjectJob],
 } satisfies FeatureModule;

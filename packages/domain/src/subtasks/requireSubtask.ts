@@ -11,10 +11,13 @@ export const subtaskReferenceSchema = taskReferenceSchema.extend({ subtask_id: i
 
 export const itemReferenceSchema = subtaskReferenceSchema.extend({ item_id: idSchema });
 
-export function requireSubtask(
-  context: WriteContext,
-  reference: z.infer<typeof subtaskReferenceSchema>,
-): Subtask {
+type SubtaskReference = z.infer<typeof subtaskReferenceSchema>;
+
+export function getSubtaskReference({ project_id, task_id, id }: Subtask): SubtaskReference {
+  return { project_id, task_id, subtask_id: id };
+}
+
+export function requireSubtask(context: WriteContext, reference: SubtaskReference): Subtask {
   const task = requireTask(context, reference);
   const key = { ...getTaskScope(task), id: reference.subtask_id };
   const subtask = context.transaction.get('subtasks', key);
