@@ -6,6 +6,7 @@ import { dragActivityStore } from '../../mobile/src/store/dragActivityStore';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { browserDeviceServices } from './device/browserDeviceServices';
+import { browserFileStore } from './device/browserFileStore';
 import { installBackButton } from './device/installBackButton';
 import { installMailbox } from './device/installMailbox';
 
@@ -35,4 +36,6 @@ installMailbox(firebase.auth);
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');
-createRoot(rootElement).render(<App firebase={firebase} device={browserDeviceServices} />);
+createRoot(rootElement).render(
+  <App firebase={firebase} device={browserDeviceServices} fileStore={browserFileStore} />,
+);

@@ -9,6 +9,7 @@ import { createDeviceServices } from '../../mobile/src/device/createDeviceServic
 import { createFirebaseClient } from '../../mobile/src/services/createFirebaseClient';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators';
 import { createDebugGoogleSignIn } from './createDebugGoogleSignIn';
+import { deviceFileStore } from './deviceFileStore';
 import { getEmulatorAddress } from './getEmulatorAddress';
 
 const firebase = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, authPersistence);
@@ -16,7 +17,7 @@ connectEmulators(firebase, getEmulatorAddress());
 const device = createDeviceServices(createDebugGoogleSignIn());
 
 function DebugApp(): ReactElement {
-  return <App firebase={firebase} device={device} />;
+  return <App firebase={firebase} device={device} fileStore={deviceFileStore} />;
 }
 
 AppRegistry.registerComponent(appName, () => DebugApp);
