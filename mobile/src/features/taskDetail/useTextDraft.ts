@@ -62,7 +62,7 @@ export function useTextDraft(task: Task, field: TextFieldName): TextDraft {
     // If another user changed this text meanwhile, the draft's old base makes the save a conflict.
     const base = currentTask[field] === draft.baseText ? getEditBase(currentTask) : draft.base;
     const payload = { ...base, changes: { [field]: newText } };
-    return dispatch('task.update', payload) !== null;
+    return dispatch('task.update', payload, { isKeptOnRefusal: true }) !== null;
   }
 
   const saveLatestText = useEffectEvent(saveText);

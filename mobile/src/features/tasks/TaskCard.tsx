@@ -17,12 +17,15 @@ interface TaskCardProps {
   task: Task;
   /** For lists that mix projects. */
   isProjectShown?: boolean;
+  /** Keeps the pills clear of a button that the caller lays over the top right corner. */
+  hasCornerButton?: boolean;
 }
 
 /** The face of a task. It holds no control: the caller makes it pressable or draggable. */
 export const TaskCard = memo(function TaskCard({
   task,
   isProjectShown = false,
+  hasCornerButton = false,
 }: TaskCardProps): ReactElement {
   const styles = useStyles();
   const labelsById = useDocuments(tables => tables.labels);
@@ -30,7 +33,7 @@ export const TaskCard = memo(function TaskCard({
 
   return (
     <View style={styles.card}>
-      <View style={styles.pills}>
+      <View style={[styles.pills, hasCornerButton && styles.pillsBesideButton]}>
         <Pill {...PRIORITY_STYLES[task.priority]} />
         {labels.slice(0, MAX_LABEL_COUNT).map((label, index) => (
           // An index key lets a recycled list row reuse its pills.
@@ -61,6 +64,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     boxShadow: shadows.card,
   },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  pillsBesideButton: { paddingRight: spacing.xl },
   label: { maxWidth: '48%' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));
