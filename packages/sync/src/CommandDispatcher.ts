@@ -10,6 +10,7 @@ import type {
 } from '@tidelane/domain/commands/registry';
 import type { Write } from '@tidelane/domain/data/write';
 import type { Instant } from '@tidelane/domain/model/base';
+import type { Collection } from '@tidelane/domain/model/collections';
 import { v4 as createUuid } from 'uuid';
 import type { DocumentStore } from './DocumentStore';
 import type { Outbox } from './outbox/Outbox';
@@ -19,6 +20,9 @@ import type { CommandClient } from './remote/CommandClient';
 import { waitForState } from './waitForState';
 
 const DRAIN_TIMEOUT_MS = 30_000;
+
+/** A phone runs no jobs, and lacks the totals that a time entry adds to. */
+const UNPREDICTED_COLLECTIONS: Collection[] = ['jobs', 'time_totals'];
 
 export type OutcomeListener = (command: Command, outcome: CommandOutcome) => void;
 
@@ -126,7 +130,9 @@ export class CommandDispatcher {
       isServer: false,
     };
     const { transaction } = applyCommand(parseCommand(command), environment);
-    return transaction.listWrites().filter(write => write.collection !== 'jobs');
+    return transaction
+      .listWrites()
+      .filter(write => !UNPREDICTED_COLLECTIONS.includes(write.collection));
   }
 
   private emitOutcome(command: Command, outcome: CommandOutcome): void {
