@@ -22,12 +22,16 @@ connectEmulators(firebase, {
   functionsPort: ports.functions,
 });
 
-// A touch that scrolls fires `pointercancel`, which would end a drag in progress.
+function preventScrollDuringDrag(event: Event): void {
+  if (event.cancelable && dragActivityStore.getState().isDragging) event.preventDefault();
+}
+
+// A touch that scrolls fires `pointercancel`, which would end a drag in progress. The listener is on
+// the touched element, because its events stop bubbling once list recycling unmounts it.
 document.addEventListener(
-  'touchmove',
-  event => {
-    if (event.cancelable && dragActivityStore.getState().isDragging) event.preventDefault();
-  },
+  'touchstart',
+  ({ target }) =>
+    target?.addEventListener('touchmove', preventScrollDuringDrag, { passive: false }),
   { passive: false },
 );
 

@@ -43,3 +43,9 @@ body,
 #root textarea {
   field-sizing: content;
 }
+
+/* A native screen keeps its layout below another one; `display: none` would collapse its lists. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -45,6 +45,7 @@ export const PREBUNDLED_DEPENDENCIES = [
   'uuid',
   'zod',
   'zustand',
+  'zustand/shallow',
   'zustand/middleware',
   'zustand/react/shallow',
   'zustand/vanilla',

@@ -4,7 +4,7 @@ import indexConfig from '../../firestore.indexes.json';
 import { findMissingIndexes } from './findMissingIndexes';
 import { listQueries, listSourceFiles } from './listQueries';
 
-const QUERY_CLAUSE_PATTERN = /\b(where|orderBy)(: \[|\()/;
+const QUERY_CLAUSE_PATTERN = /\b(where|orderBy)(: \[|\(')/;
 const QUERY_FILE_PATTERN = /(Queries|buildQuery|data\/query|WatchRegistry)\.ts$/;
 
 test('every query has its index in firestore.indexes.json', () => {

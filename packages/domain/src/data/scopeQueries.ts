@@ -19,7 +19,7 @@ export function queryByWorkspace<C extends Collection>(
   if (COLLECTION_PARENTS[collection] === 'workspace') {
     return { collection, parent: { workspace_id: workspaceId }, where: [] };
   }
-  const parent = COLLECTION_PARENTS[collection] === 'root' ? {} : null;
+  const parent = COLLECTION_PARENTS[collection] === 'project' ? null : {};
   return { collection, parent, where: [['workspace_id', '==', workspaceId]] };
 }
 
