@@ -7,6 +7,7 @@ import { idSchema } from '../schemas';
 import { requireTask } from '../tasks/requireTask';
 import { getTaskScope } from '../tasks/taskScope';
 import { createManualEntry } from './createManualEntry';
+import { formatDuration } from './durations';
 import { createInterval, entryFieldsSchema } from './entryRules';
 import { deleteEntry, insertEntry, updateEntry } from './entryWrites';
 import { entryReferenceSchema, requireEntry, requireEntryAccess } from './requireEntry';
@@ -16,7 +17,8 @@ export const createEntryCommand = defineCommand({
   schema: entryReferenceSchema.extend({ task_id: idSchema, ...entryFieldsSchema.shape }),
   permission: 'edit_tasks',
   summary: 'Log time',
-  getTypedText: payload => payload.note || undefined,
+  getTypedText: ({ duration_sec, day, note }) =>
+    `${formatDuration(duration_sec)} on ${day}\n${note}`.trim(),
   apply(context, { project_id, task_id, entry_id, ...fields }): void {
     const key = { ...getTaskScope(requireTask(context, { project_id, task_id })), id: entry_id };
     requireUnusedId(context, 'time_entries', key);

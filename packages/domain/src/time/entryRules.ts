@@ -1,20 +1,27 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import type { Role } from '../model/member';
 import type { TimeEntry } from '../model/timeEntry';
-import { hasPermission } from '../permissions';
+import type { Permission } from '../permissions';
 import { createTextSchema, daySchema } from '../schemas';
-
-export const MINUTE_SEC = 60;
-export const HOUR_SEC = 60 * MINUTE_SEC;
+import { HOUR_SEC, MINUTE_SEC, parseDuration } from './durations';
 
 /** A longer entry is flagged for review. */
 export const REVIEW_THRESHOLD_HOURS = 12;
 
-export const durationSchema = z
-  .int()
+const durationSchema = z
+  .number()
   .min(MINUTE_SEC, 'The duration must be at least 1 minute')
-  .max(24 * HOUR_SEC, 'The duration can be at most 24 hours');
+  .max(24 * HOUR_SEC, 'The duration can be at most 24 hours')
+  .int();
+
+/** Parses a typed duration into seconds. */
+export const durationTextSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a duration')
+  .transform(parseDuration)
+  .pipe(z.number('This is not a duration. Try 1h 30m, 1:30 or 1.5'))
+  .pipe(durationSchema);
 
 export const entryFieldsSchema = z.strictObject({
   day: daySchema,
@@ -25,10 +32,7 @@ export const entryFieldsSchema = z.strictObject({
 
 export type EntryFields = z.infer<typeof entryFieldsSchema>;
 
-export type EntryInterval = Pick<
-  TimeEntry,
-  'started_at' | 'ended_at' | 'duration_sec' | 'needs_review'
->;
+type EntryInterval = Pick<TimeEntry, 'started_at' | 'ended_at' | 'duration_sec' | 'needs_review'>;
 
 export function exceedsReviewThreshold(durationSec: number): boolean {
   return durationSec > REVIEW_THRESHOLD_HOURS * HOUR_SEC;
@@ -44,6 +48,7 @@ export function createInterval(startedAt: number, durationSec: number): EntryInt
   };
 }
 
-export function canChangeEntry(entry: TimeEntry, userId: string, role: Role | undefined): boolean {
-  return hasPermission(role, entry.user_id === userId ? 'edit_tasks' : 'moderate');
+/** Returns the permission that user `userId` needs to change `entry`. */
+export function getEntryPermission(entry: TimeEntry, userId: string): Permission {
+  return entry.user_id === userId ? 'edit_tasks' : 'moderate';
 }

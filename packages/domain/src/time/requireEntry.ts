@@ -3,9 +3,10 @@ import type { WriteContext } from '../commands/context';
 import { Refusal } from '../commands/Refusal';
 import type { Role } from '../model/member';
 import type { TimeEntry } from '../model/timeEntry';
+import { hasPermission } from '../permissions';
 import { requireActiveProject } from '../projects/requireProject';
 import { idSchema } from '../schemas';
-import { canChangeEntry } from './entryRules';
+import { getEntryPermission } from './entryRules';
 
 /** It does not name the task, because an entry outlives its task. */
 export const entryReferenceSchema = z.strictObject({ project_id: idSchema, entry_id: idSchema });
@@ -32,7 +33,7 @@ export function requireEntry(context: WriteContext, reference: EntryReference): 
 }
 
 export function requireEntryAccess(entry: TimeEntry, userId: string, role: Role | undefined): void {
-  if (!canChangeEntry(entry, userId, role)) {
+  if (!hasPermission(role, getEntryPermission(entry, userId))) {
     throw new Refusal('forbidden', 'Only its owner or an admin can change a time entry');
   }
 }

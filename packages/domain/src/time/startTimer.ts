@@ -1,9 +1,10 @@
 import moment from 'moment';
 import { z } from 'zod';
-import type { CommandContext } from '../commands/context';
+import type { CommandContext, WriteContext } from '../commands/context';
 import { requireUnusedId } from '../commands/guards';
 import type { Instant } from '../model/base';
 import type { TimeEntry, TimerState } from '../model/timeEntry';
+import { requireActiveProject } from '../projects/requireProject';
 import { idSchema } from '../schemas';
 import { requireTask, taskReferenceSchema } from '../tasks/requireTask';
 import { insertEntry } from './entryWrites';
@@ -23,24 +24,38 @@ export const timerStartSchema = taskReferenceSchema.extend({
 
 type TimerStart = z.infer<typeof timerStartSchema>;
 
+type StartContext = WriteContext & Pick<CommandContext, 'issuedAt'>;
+
 /** Starts a timer at the moment of the tap, and stops the one that was running at that moment. */
-export function startTimer(context: CommandContext, start: TimerStart): void {
+export function startTimer(context: StartContext, start: TimerStart): void {
   const { transaction } = context;
-  const task = requireTask(context, start);
-  requireUnusedId(context, 'time_entries', { ...task, id: start.entry_id });
+  const scope = { workspace_id: context.workspaceId, project_id: start.project_id };
+  const task = transaction.get('tasks', { ...scope, id: start.task_id });
+  // Time tracked offline is kept up to the task's deletion, as it would have been online.
+  const isDeletedAfterTap = task?.deleted === true && task.updated_at > context.issuedAt;
+  if (isDeletedAfterTap) requireActiveProject(context, start.project_id);
+  else requireTask(context, start);
+  requireUnusedId(context, 'time_entries', { ...scope, id: start.entry_id });
+
+  const entry = insertTimer(context, start);
+  if (isDeletedAfterTap) stopEntry(transaction, entry, task.updated_at);
+}
+
+function insertTimer(context: StartContext, start: TimerStart): TimeEntry {
+  const { transaction } = context;
   const latest = getTimerState(transaction, context.actorId);
   const startedAt = getStartInstant(context, start, latest);
-
   if (latest && startedAt < latest.started_at) {
-    insertDelayedTimer(context, start, startedAt, latest);
-    return;
+    return insertDelayedTimer(context, start, startedAt, latest);
   }
   if (latest) stopLatestTimer(transaction, latest, startedAt);
-  recordTimerStart(transaction, insertRunningEntry(context, start, startedAt));
+  const entry = insertRunningEntry(context, start, startedAt);
+  recordTimerStart(transaction, entry);
+  return entry;
 }
 
 function getStartInstant(
-  context: CommandContext,
+  context: StartContext,
   start: TimerStart,
   latest: TimerState | undefined,
 ): Instant {
@@ -51,21 +66,21 @@ function getStartInstant(
 
 /** Inserts a start that arrived after a later one between its neighbors, so that none overlap. */
 function insertDelayedTimer(
-  context: CommandContext,
+  context: StartContext,
   start: TimerStart,
   startedAt: Instant,
   latest: TimerState,
-): void {
+): TimeEntry {
   const { transaction, actorId } = context;
   const [previous] = transaction.query(queryPreviousTimer(actorId, startedAt));
   const [next = latest] = transaction.query(queryNextTimer(actorId, startedAt));
   if (previous) stopEntry(transaction, previous, startedAt);
   const entry = insertRunningEntry(context, start, startedAt);
-  stopEntry(transaction, entry, Math.min(next.started_at, latest.started_at));
+  return stopEntry(transaction, entry, Math.min(next.started_at, latest.started_at));
 }
 
 function insertRunningEntry(
-  context: CommandContext,
+  context: StartContext,
   start: TimerStart,
   startedAt: Instant,
 ): TimeEntry {

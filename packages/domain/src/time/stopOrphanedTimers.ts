@@ -5,9 +5,10 @@ import type { Change, Transaction } from '../data/Transaction';
 import type { TimeEntry } from '../model/timeEntry';
 import { hasPermission } from '../permissions';
 import { getTaskKey } from '../tasks/taskScope';
+import { preloadTotals } from './entryWrites';
 import { stopEntry } from './stopTimer';
 import { queryRunningEntries } from './timeQueries';
-import { getTimerStateKey } from './timerState';
+import { preloadTimerStates } from './timerState';
 
 /** Stops the timers whose task, project or membership no longer permits time tracking. */
 export function stopOrphanedTimers({ transaction, now }: WriteContext): void {
@@ -20,10 +21,8 @@ export function stopOrphanedTimers({ transaction, now }: WriteContext): void {
     .flatMap(workspaceId => transaction.query(queryRunningEntries(workspaceId)))
     .filter(entry => listDependencyPaths(entry).some(path => changedPaths.has(path)));
 
-  transaction.getMany(
-    'state',
-    entries.map(entry => getTimerStateKey(entry.user_id)),
-  );
+  preloadTimerStates(transaction, entries);
+  preloadTotals(transaction, entries);
   entries.forEach(entry => stopEntry(transaction, entry, now));
 }
 

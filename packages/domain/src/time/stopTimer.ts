@@ -11,12 +11,16 @@ export function getElapsedSeconds(from: Instant, to: Instant): number {
 }
 
 /** Ends the timer entry `entry` at `stoppedAt`. Of two stops, the earlier one wins. */
-export function stopEntry(transaction: Transaction, entry: TimeEntry, stoppedAt: Instant): void {
+export function stopEntry(
+  transaction: Transaction,
+  entry: TimeEntry,
+  stoppedAt: Instant,
+): TimeEntry {
   const hasEndedEarlier = entry.ended_at !== null && entry.ended_at <= stoppedAt;
-  if (hasEndedEarlier || entry.source === 'manual' || entry.is_corrected) return;
+  if (hasEndedEarlier || entry.source === 'manual' || entry.is_corrected) return entry;
   const durationSec = getElapsedSeconds(entry.started_at, stoppedAt);
-  updateEntry(transaction, entry, createInterval(entry.started_at, durationSec));
   recordTimerEnd(transaction, entry, stoppedAt);
+  return updateEntry(transaction, entry, createInterval(entry.started_at, durationSec));
 }
 
 /** Stops the timer of `state`. Its entry is absent on a phone that has another workspace open. */

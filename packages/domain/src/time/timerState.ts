@@ -5,12 +5,18 @@ import type { TimeEntry, TimerState } from '../model/timeEntry';
 
 export const TIMER_STATE_ID = 'timer';
 
-export function getTimerStateKey(userId: string): DocumentKey {
+function getTimerStateKey(userId: string): DocumentKey {
   return { user_id: userId, id: TIMER_STATE_ID };
 }
 
 export function getTimerState(transaction: Transaction, userId: string): TimerState | undefined {
   return transaction.get('state', getTimerStateKey(userId));
+}
+
+/** Reads the states of the users of `entries` in one round trip. */
+export function preloadTimerStates(transaction: Transaction, entries: readonly TimeEntry[]): void {
+  const keys = entries.map(entry => getTimerStateKey(entry.user_id));
+  transaction.getMany('state', keys);
 }
 
 /** Records the running `entry` as its user's latest timer. */

@@ -1,0 +1,45 @@
+import type { Task } from '@tidelane/domain/model/task';
+import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
+import { formatDuration } from '@tidelane/domain/time/durations';
+import { exceedsReviewThreshold } from '@tidelane/domain/time/entryRules';
+import { getElapsedSeconds } from '@tidelane/domain/time/stopTimer';
+import { TIMER_STATE_ID } from '@tidelane/domain/time/timerState';
+import moment from 'moment';
+import { v4 as createUuid } from 'uuid';
+import { useCommands } from '../../store/useCommands';
+import { useSession } from '../../store/useSession';
+import { showToast } from '../../ui/showToast';
+import { selectRunningTimer } from './timerSelectors';
+
+interface TimerActions {
+  startTimer(task: Task): void;
+  /** Stops the user's running timer, in whichever workspace it runs. */
+  stopTimer(): void;
+}
+
+export function useTimerActions(): TimerActions {
+  const { tables } = useSession().documents;
+  const { dispatch } = useCommands();
+
+  function startTimer(task: Task): void {
+    if (selectRunningTimer(tables.getState())?.task_id === task.id) return;
+    dispatch('timer.start', {
+      ...getTaskReference(task),
+      entry_id: createUuid(),
+      utc_offset_min: moment().utcOffset(),
+      previous_entry_id: tables.getState().state.get(TIMER_STATE_ID)?.entry_id,
+    });
+  }
+
+  function stopTimer(): void {
+    const timer = selectRunningTimer(tables.getState());
+    if (!timer) return;
+    const { workspace_id, project_id, entry_id } = timer;
+    if (!dispatch('timer.stop', { project_id, entry_id }, { workspaceId: workspace_id })) return;
+    const seconds = getElapsedSeconds(timer.started_at, Date.now());
+    const suffix = exceedsReviewThreshold(seconds) ? ', flagged for review' : '';
+    showToast({ message: `Logged ${formatDuration(seconds)}${suffix}` });
+  }
+
+  return { startTimer, stopTimer };
+}
