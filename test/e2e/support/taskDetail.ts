@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { chooseOption } from './board';
 import { chooseMenuItem, getButton, getButtonByPrefix } from './navigation';
 
 type FieldLabel =
@@ -67,4 +68,9 @@ export async function pickTaskDate(
   await getFieldRow(page, label).click();
   await chooseMenuItem(page, 'Choose a date');
   await page.getByLabel('Pick a date').fill(day);
+}
+
+/** Opens the archive from the menu of the open board. */
+export async function openArchive(page: Page, projectName: string): Promise<void> {
+  await chooseOption(page, projectName, 'Archived tasks');
 }

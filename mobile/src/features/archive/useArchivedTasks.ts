@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { evaluateQuery } from '@tidelane/domain/data/query';
 import type { Task } from '@tidelane/domain/model/task';
 import { queryArchivedTasks } from '@tidelane/domain/taskEdits/archiveQueries';
+import type { DocumentStore } from '@tidelane/sync/DocumentStore';
 import { QueryPager } from '@tidelane/sync/remote/QueryPager';
 import { useMemo } from 'react';
 import { useServices } from '../../services/AppServices';
@@ -17,6 +18,16 @@ interface ArchivedTasks {
   status: 'partial' | 'complete' | 'error';
   /** Also retries after an error. */
   loadNextPage(): void;
+}
+
+/** Continues past pages that the local copy already holds, since those do not extend the list. */
+async function loadNewTasks(pager: QueryPager<'tasks'>, documents: DocumentStore): Promise<void> {
+  let hasNewTask = false;
+  while (pager.hasNextPage && !hasNewTask) {
+    const tasks = await pager.fetchNextPage(PAGE_SIZE);
+    hasNewTask = tasks.some(task => !documents.getConfirmed('tasks').has(task.id));
+    documents.mergeDocuments('tasks', tasks);
+  }
 }
 
 /** Reads a project's archive in pages into the local copy, where a restore can be predicted. */
@@ -37,7 +48,7 @@ export function useArchivedTasks(projectId: string): ArchivedTasks {
     initialPageParam: null as QueryPager<'tasks'> | null,
     async queryFn({ pageParam }): Promise<QueryPager<'tasks'>> {
       const pager = pageParam ?? new QueryPager(firestore, query);
-      documents.mergeDocuments('tasks', await pager.fetchNextPage(PAGE_SIZE));
+      await loadNewTasks(pager, documents);
       return pager;
     },
     getNextPageParam: pager => (pager.hasNextPage ? pager : null),

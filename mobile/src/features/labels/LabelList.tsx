@@ -25,10 +25,10 @@ interface LabelListProps {
 }
 
 const INTRODUCTIONS = {
-  labels: { icon: Tag, text: 'Labels mark tasks across all projects. A task can have several.' },
+  labels: { icon: Tag, text: 'Shared by all projects. A task can have several.' },
   categories: {
     icon: Folder,
-    text: 'A category says what kind of work a task is. A task has one.',
+    text: 'The kinds of work you do. A task can have one.',
   },
 };
 

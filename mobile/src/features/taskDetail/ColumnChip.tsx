@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useDocuments } from '../../store/useDocuments';
 import { Chip } from '../../ui/Chip';
 import { Pill } from '../../ui/Pill';
+import { MoveTaskSheet } from '../board/MoveTaskSheet';
 import type { TaskSectionProps } from '../tasks/taskProps';
-import { MoveTaskSheet } from './MoveTaskSheet';
 
 /** Names the task's column, and moves the task to another. */
 export function ColumnChip({ task, isReadOnly }: TaskSectionProps): ReactElement | null {

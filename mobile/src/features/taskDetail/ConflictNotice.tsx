@@ -1,6 +1,4 @@
-import type { CommandPayload } from '@tidelane/domain/commands/registry';
 import type { Task } from '@tidelane/domain/model/task';
-import type { OutboxEntry } from '@tidelane/sync/outbox/OutboxEntry';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -11,8 +9,7 @@ import { createStyles } from '../../ui/createStyles';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useContentInsets } from '../../ui/useContentInsets';
-import { describeCommand } from '../sync/describeCommand';
-import { describeTaskChanges } from './describeTaskChanges';
+import { describeConflict } from './describeConflict';
 import { useConflicts } from './useConflicts';
 
 interface ConflictNoticeProps {
@@ -28,12 +25,10 @@ export function ConflictNotice({ task }: ConflictNoticeProps): ReactElement | nu
   const { entries, reapplyChanges, discardChanges } = useConflicts(task);
   if (entries.length === 0) return null;
 
-  function describeEntry({ command }: OutboxEntry): string[] {
-    if (command.type !== 'task.update') return [describeCommand(command).summary];
-    const { changes } = command.payload as CommandPayload<'task.update'>;
-    return describeTaskChanges(changes, documents.tables.getState(), formatRelativeDay);
-  }
-
+  const tables = documents.tables.getState();
+  const lines = entries.flatMap(({ command }) =>
+    describeConflict(command, tables, formatRelativeDay),
+  );
   return (
     <View role="alert" aria-label="Edit conflict" style={[styles.notice, { paddingHorizontal }]}>
       <View style={styles.row}>
@@ -44,9 +39,9 @@ export function ConflictNotice({ task }: ConflictNoticeProps): ReactElement | nu
       </View>
       <ScrollView style={styles.changes} contentContainerStyle={styles.changesContent}>
         <Text variant="overline" color="muted">
-          {entries.length === 1 ? 'Your change' : 'Your changes'}
+          {lines.length === 1 ? 'Your change' : 'Your changes'}
         </Text>
-        <Text selectable>{entries.flatMap(describeEntry).join('\n')}</Text>
+        <Text selectable>{lines.join('\n')}</Text>
       </ScrollView>
       <View style={styles.row}>
         <Button size="small" label="Apply again" onPress={reapplyChanges} />

@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { usePermission } from '../../store/useWorkspace';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
-import { MoveTaskSheet } from './MoveTaskSheet';
+import { MoveTaskSheet } from '../board/MoveTaskSheet';
 import { useTaskActions } from './useTaskActions';
 
 interface TaskMenuButtonProps {
@@ -30,7 +30,7 @@ export function TaskMenuButton({ task, onRemove }: TaskMenuButtonProps): ReactEl
 
   const items: MenuItem[] = compact([
     isEditable && {
-      label: 'Move to column',
+      label: 'Move to…',
       icon: ArrowRightLeft,
       onPress: () => setOpenSheet('move'),
     },

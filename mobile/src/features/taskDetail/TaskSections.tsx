@@ -1,4 +1,6 @@
+import { spacing } from '@tidelane/theme';
 import { useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { ActivitySection } from '../activity/ActivitySection';
@@ -39,7 +41,14 @@ export function TaskSections(props: TaskSectionProps): ReactElement {
           />
         ))}
       </ChipRow>
-      <Section {...props} />
+      <View style={styles.section}>
+        <Section {...props} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The minimum height limits how far the chips jump when a shorter section is chosen.
+  section: { gap: spacing.sm, minHeight: 320 },
+});

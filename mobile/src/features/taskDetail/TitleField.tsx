@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
-import { createStyles } from '../../ui/createStyles';
+import { StyleSheet } from 'react-native';
 import { Field } from '../../ui/Field';
 import { Input } from '../../ui/Input';
 import { Text } from '../../ui/Text';
 import type { TaskSectionProps } from '../tasks/taskProps';
 import { useTextDraft } from './useTextDraft';
 
+/** A longer title is set in a smaller size, so that the fields stay in view. */
+const MAX_LARGE_TITLE_LENGTH = 90;
+
 /** The task's title, edited in place. An emptied title returns to the saved one. */
 export function TitleField({ task, isReadOnly }: TaskSectionProps): ReactElement {
-  const styles = useStyles();
   const { text, error, setText, saveText } = useTextDraft(task, 'title');
+  const variant = task.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   if (isReadOnly) {
     return (
-      <Text role="heading" variant="title" selectable style={styles.title}>
+      <Text role="heading" variant={variant} selectable style={styles.title}>
         {task.title}
       </Text>
     );
@@ -23,7 +26,7 @@ export function TitleField({ task, isReadOnly }: TaskSectionProps): ReactElement
         aria-label="Title"
         accessibilityHint={error}
         placeholder="Title"
-        variant="title"
+        variant={variant}
         multiline
         scrollEnabled={false}
         enterKeyHint="done"
@@ -39,6 +42,4 @@ export function TitleField({ task, isReadOnly }: TaskSectionProps): ReactElement
   );
 }
 
-const useStyles = createStyles(({ typography }) => ({
-  title: { paddingTop: 7, paddingBottom: 7, lineHeight: typography.title.lineHeight },
-}));
+const styles = StyleSheet.create({ title: { paddingTop: 6, paddingBottom: 6 } });

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useCommands } from '../../store/useCommands';
 import { useOutbox } from '../../store/useOutbox';
 import { useSession } from '../../store/useSession';
+import { dismissToast } from '../../ui/showToast';
 import { useTaskEditor } from './useTaskEditor';
 
 interface Conflicts {
@@ -29,7 +30,13 @@ export function useConflicts(task: Task): Conflicts {
     useShallow(state => state.entries.filter(entry => isConflictOfTask(entry, task.id))),
   );
 
+  function discardChanges(): void {
+    dismissToast();
+    outbox.discardEntries(entries);
+  }
+
   function reapplyChanges(): void {
+    dismissToast();
     for (const entry of entries) {
       const { type, payload } = entry.command;
       const rebasedPayload = { ...(payload as object), ...getEditBase(getCurrentTask()) };
@@ -40,5 +47,5 @@ export function useConflicts(task: Task): Conflicts {
     }
   }
 
-  return { entries, reapplyChanges, discardChanges: () => outbox.discardEntries(entries) };
+  return { entries, reapplyChanges, discardChanges };
 }

@@ -34,7 +34,7 @@ export function useTask({ projectId, taskId }: TaskParams): TaskState {
 
   if (!isStructureLoaded) return { status: 'loading' };
   if (task) return hasProject && !task.deleted ? { status: 'ready', task } : { status: 'deleted' };
-  if (request.data === null) return { status: 'deleted' };
+  if (request.isSuccess && (!request.data || !hasProject)) return { status: 'deleted' };
   if (request.isError) return { status: 'error', retry: () => void request.refetch() };
   return { status: 'loading' };
 }

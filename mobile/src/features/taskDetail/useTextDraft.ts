@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 import { getSavedValue, setSavedValue, useSavedValue } from '../../store/savedValues';
 import { useCommands } from '../../store/useCommands';
+import { useSession } from '../../store/useSession';
 import { showToast } from '../../ui/showToast';
 import { useTaskEditor } from './useTaskEditor';
 
@@ -32,6 +33,7 @@ function findTextError(field: TextFieldName, text: string): string | undefined {
  * the app goes to the background, or on the next mount if the app was killed.
  */
 export function useTextDraft(task: Task, field: TextFieldName): TextDraft {
+  const session = useSession();
   const { dispatch } = useCommands();
   const { getCurrentTask } = useTaskEditor(task);
   const draftName = `task_drafts/${task.id}/${field}`;
@@ -48,7 +50,9 @@ export function useTextDraft(task: Task, field: TextFieldName): TextDraft {
 
   function saveText(): boolean {
     const draft = getSavedValue(draftName, draftSchema);
-    if (!draft) return false;
+    // Opening another workspace unmounts the screen after the task has left the local copy.
+    const isWorkspaceOpen = session.state.getState().workspace?.id === task.workspace_id;
+    if (!draft || !isWorkspaceOpen) return false;
     const newText = draft.text.trim();
     const error = findTextError(field, newText);
     if (error && newText !== '') {

@@ -64,7 +64,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minWidth: 100 },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    minWidth: 100,
+    minHeight: sizes.touchTarget,
+  },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   valueText: { flexShrink: 1 },
 });

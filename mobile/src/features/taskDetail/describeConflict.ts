@@ -1,13 +1,40 @@
+import type { Command } from '@tidelane/domain/commands/protocol';
+import type { CommandPayload, CommandType } from '@tidelane/domain/commands/registry';
 import type { Day } from '@tidelane/domain/model/base';
+import { FREQUENCY_LABELS } from '@tidelane/domain/recurrence/frequencyLabels';
 import type { TaskChanges } from '@tidelane/domain/taskEdits/editTask';
 import type { Tables } from '@tidelane/sync/DocumentStore';
 import { compact } from 'es-toolkit';
+import { describeCommand } from '../sync/describeCommand';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 
-/** Returns one "<field>: <value>" line for each field that `changes` sets. */
-export function describeTaskChanges(
+type NameTables = Pick<Tables, 'labels' | 'categories' | 'members'>;
+
+/** Returns one "<field>: <value>" line for each field that the refused `command` would have set. */
+export function describeConflict(
+  command: Command,
+  tables: NameTables,
+  formatDay: (day: Day) => string,
+): string[] {
+  switch (command.type as CommandType) {
+    case 'task.update': {
+      const { changes } = command.payload as CommandPayload<'task.update'>;
+      return describeTaskChanges(changes, tables, formatDay);
+    }
+    case 'task.move_to_lane':
+      return describeTaskChanges(command.payload as TaskChanges, tables, formatDay);
+    case 'task.set_recurrence': {
+      const { frequency } = command.payload as CommandPayload<'task.set_recurrence'>;
+      return [`Repeat: ${frequency ? FREQUENCY_LABELS[frequency] : 'Never'}`];
+    }
+    default:
+      return [describeCommand(command).summary];
+  }
+}
+
+function describeTaskChanges(
   changes: TaskChanges,
-  tables: Pick<Tables, 'labels' | 'categories' | 'members'>,
+  tables: NameTables,
   formatDay: (day: Day) => string,
 ): string[] {
   const joinLabels = (ids?: string[]): string | undefined =>
