@@ -1,6 +1,8 @@
 import { countFilterValues, EMPTY_FILTER, NO_DUE_RANGE } from '@tidelane/domain/filter/taskFilter';
+import { spacing } from '@tidelane/theme';
 import { without } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
@@ -29,29 +31,35 @@ export function FilterChips({ projectId }: FilterChipsProps): ReactElement | nul
   }
 
   return (
-    <ChipRow layout="scroll" label="Active filters">
-      {fields.flatMap(field =>
-        field.options
-          .filter(option => field.getValues(filter).includes(option.value))
-          .map(({ value, label, color }) => (
-            <Chip
-              key={`${field.title}/${value}`}
-              label={label}
-              color={color}
-              isRemovable
-              onPress={() => removeValue(field, value)}
-            />
-          )),
-      )}
-      {rangeLabel !== null && <Chip label={rangeLabel} isRemovable onPress={removeRange} />}
-      {valueCount > 1 && (
-        <Button
-          label="Clear all"
-          variant="ghost"
-          size="small"
-          onPress={() => setBoardFilter(projectId, EMPTY_FILTER)}
-        />
-      )}
-    </ChipRow>
+    <View style={styles.container}>
+      <ChipRow layout="scroll" label="Active filters">
+        {fields.flatMap(field =>
+          field.options
+            .filter(option => field.getValues(filter).includes(option.value))
+            .map(({ value, label, color }) => (
+              <Chip
+                key={`${field.title}/${value}`}
+                label={label}
+                color={color}
+                isRemovable
+                onPress={() => removeValue(field, value)}
+              />
+            )),
+        )}
+        {rangeLabel !== null && <Chip label={rangeLabel} isRemovable onPress={removeRange} />}
+        {valueCount > 1 && (
+          <Button
+            label="Clear all"
+            variant="ghost"
+            size="small"
+            onPress={() => setBoardFilter(projectId, EMPTY_FILTER)}
+          />
+        )}
+      </ChipRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -9,8 +9,7 @@ import { Sheet } from '../../ui/Sheet';
 import { setBoardFilter, useBoardFilter } from './boardFilter';
 import { DueRangeChip } from './DueRangeChip';
 import { DUE_FIELD, useFilterFields } from './filterFields';
-import { FilterOptions } from './FilterOptions';
-import { FilterSection } from './FilterSection';
+import { FilterFieldSection } from './FilterFieldSection';
 import { SavedViewsSection } from './SavedViewsSection';
 import { SaveViewSheet } from './SaveViewSheet';
 import { useFilteredTasks } from './useFilteredTasks';
@@ -55,19 +54,19 @@ export function FilterSheet({ projectId, views, onClose }: FilterSheetProps): Re
         <View style={styles.sections}>
           {views.length > 0 && <SavedViewsSection projectId={projectId} views={views} />}
           {fields.map(field => (
-            <FilterSection key={field.title} title={field.title}>
-              <FilterOptions
-                field={field}
-                values={field.getValues(filter)}
-                onChange={values => setFilter(field.replaceValues(filter, values))}
-              />
+            <FilterFieldSection
+              key={field.title}
+              field={field}
+              values={field.getValues(filter)}
+              onChange={values => setFilter(field.replaceValues(filter, values))}
+            >
               {field === DUE_FIELD && (
                 <DueRangeChip
                   range={filter.due}
                   onChange={range => setFilter({ ...filter, due: { ...filter.due, ...range } })}
                 />
               )}
-            </FilterSection>
+            </FilterFieldSection>
           ))}
         </View>
       </Sheet>

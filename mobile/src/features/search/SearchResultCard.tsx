@@ -40,7 +40,7 @@ export const SearchResultCard = memo(function SearchResultCard({
     .slice(0, MAX_LABEL_COUNT);
 
   return (
-    <Card padding="none" onPress={() => onOpen(task)} style={styles.card}>
+    <Card testID="search-result" padding="none" onPress={() => onOpen(task)} style={styles.card}>
       <HighlightedText text={task.title} terms={terms} variant="bodyStrong" numberOfLines={3} />
       {excerpt !== null && (
         <HighlightedText

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCommand } from '../commands/definitions';
 import { idSchema } from '../schemas';
+import { setTaskArchived } from '../taskEdits/setTaskArchived';
 import { createBulkSchema } from './createBulkSchema';
 import { findProjectTasks } from './findTasks';
 
@@ -15,7 +16,7 @@ export const bulkArchiveCommand = defineCommand({
   summary: 'Archive or restore cards',
   apply(context, { project_id, task_ids, archived }): void {
     for (const task of findProjectTasks(context, project_id, task_ids).values()) {
-      context.transaction.update('tasks', task, { archived });
+      setTaskArchived(context, task, archived);
     }
   },
 });

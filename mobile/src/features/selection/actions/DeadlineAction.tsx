@@ -1,9 +1,9 @@
 import { formatCount } from '@tidelane/domain/formatCount';
 import type { Day } from '@tidelane/domain/model/base';
 import { findDateError } from '@tidelane/domain/tasks/taskFields';
-import { compact } from 'es-toolkit';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
+import { useDayFormat } from '../../../store/useDayFormat';
 import { DateSheet } from '../../dates/DateSheet';
 import { useBulkUpdate } from '../useBulkUpdate';
 import { ActionButton } from './ActionButton';
@@ -12,14 +12,16 @@ import { getCommonValue, type SelectionActionProps } from './selectionAction';
 /** Sets or clears the deadline of the selected cards. A day before any card's start is blocked. */
 export function DeadlineAction({ tasks }: SelectionActionProps): ReactElement {
   const updateTasks = useBulkUpdate();
+  const { formatDay } = useDayFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const commonDeadline = getCommonValue(tasks, 'due_date');
   const cardCountText = formatCount(tasks.length, 'card');
 
   function findError(due_date: Day): string | null {
-    const errors = compact(tasks.map(({ start_date }) => findDateError({ start_date, due_date })));
-    if (errors.length === 0) return null;
-    return `${errors[0]}. ${formatCount(errors.length, 'selected card starts', 'selected cards start')} later.`;
+    const blockedTask = tasks.find(({ start_date }) => findDateError({ start_date, due_date }));
+    if (!blockedTask?.start_date) return null;
+    const error = findDateError({ ...blockedTask, due_date });
+    return `${error}. “${blockedTask.title}” starts on ${formatDay(blockedTask.start_date, 'dayMonthYear')}.`;
   }
 
   return (
@@ -34,6 +36,7 @@ export function DeadlineAction({ tasks }: SelectionActionProps): ReactElement {
         <DateSheet
           title={`Deadline of ${cardCountText}`}
           value={commonDeadline ?? null}
+          isMixed={commonDeadline === undefined}
           findError={findError}
           onChange={due_date =>
             updateTasks(tasks, { due_date }, `Set the deadline of ${cardCountText}`)

@@ -1,8 +1,9 @@
+import { groupTasksByColumn } from '@tidelane/domain/columns/groupTasksByColumn';
 import { formatCount } from '@tidelane/domain/formatCount';
 import type { Column } from '@tidelane/domain/model/column';
-import { comparePositions } from '@tidelane/domain/ordering';
-import { groupBy } from 'es-toolkit';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { selectProjectColumns } from '../../../store/selectors';
 import { useDocuments } from '../../../store/useDocuments';
@@ -15,13 +16,14 @@ import { getCommonValue, type SelectionActionProps } from './selectionAction';
 /** Moves the selected cards, in board order, to the end of a column. */
 export function MoveAction({ projectId, tasks }: SelectionActionProps): ReactElement {
   const columns = useDocuments(tables => selectProjectColumns(tables, projectId));
+  const columnsById = useDocuments(tables => tables.columns);
   const { moveTasks } = useBulkActions(projectId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const commonColumnId = getCommonValue(tasks, 'column_id');
 
   function moveToColumn(target: Column): void {
-    const tasksByColumn = groupBy([...tasks].sort(comparePositions), task => task.column_id);
-    const orderedTasks = columns.flatMap(column => tasksByColumn[column.id] ?? []);
+    const tasksByColumn = groupTasksByColumn(tasks, columnsById);
+    const orderedTasks = columns.flatMap(column => tasksByColumn.get(column.id) ?? []);
     if (moveTasks(orderedTasks, target)) endSelection();
   }
 
@@ -38,7 +40,11 @@ export function MoveAction({ projectId, tasks }: SelectionActionProps): ReactEle
         title={`Move ${formatCount(tasks.length, 'card')} to`}
         items={columns
           .filter(column => column.id !== commonColumnId)
-          .map(column => ({ label: column.name, onPress: () => moveToColumn(column) }))}
+          .map(column => ({
+            label: column.name,
+            icon: column.is_done ? CircleCheck : Circle,
+            onPress: () => moveToColumn(column),
+          }))}
         onClose={() => setIsMenuOpen(false)}
       />
     </>
