@@ -27,7 +27,8 @@ export function isInvitationOpen(invitation: Invitation, now: Instant): boolean 
 /** Creates or overwrites the invitation of each of `emails`, within the actor's daily limit. */
 export function sendInvitations(context: WriteContext, emails: string[], role: Role): void {
   const { transaction, workspaceId, actorId, now } = context;
-  const recentInvitations = transaction.query(querySentInvitations(actorId, now - DAY_MS));
+  const utcDayStart = now - (now % DAY_MS);
+  const recentInvitations = transaction.query(querySentInvitations(actorId, utcDayStart));
   const recentSendCount = sumBy(recentInvitations, invitation => invitation.send_count);
   if (recentSendCount + emails.length > LIMITS.invitationsPerDay) {
     throw new Refusal('limit', DAILY_LIMIT_MESSAGE);

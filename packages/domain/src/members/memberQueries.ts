@@ -37,14 +37,14 @@ export function queryUnansweredInvitations(workspaceId: string): Query<'invitati
   return { ...query, where: [...query.where, ['status', 'in', ['pending', 'expired']]] };
 }
 
-/** Selects the invitations that a user sent after `since`, in all workspaces. */
+/** Selects the invitations that a user sent at or after `since`, in all workspaces. */
 export function querySentInvitations(userId: string, since: Instant): Query<'invitations'> {
   return {
     collection: 'invitations',
     parent: {},
     where: [
       ['invited_by', '==', userId],
-      ['sent_at', '>', since],
+      ['sent_at', '>=', since],
     ],
   };
 }

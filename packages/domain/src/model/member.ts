@@ -27,7 +27,7 @@ export interface Invitation extends BaseDocument {
   /** The user id of the admin who last sent it. */
   invited_by: string;
   sent_at: Instant;
-  /** The number of consecutive sends less than a day apart. The daily limit counts each. */
+  /** How often `invited_by` sent it on the UTC day of `sent_at`. The daily limit counts each. */
   send_count: number;
   expires_at: Instant;
 }
