@@ -1,9 +1,8 @@
-import { applyCommand } from '@tidelane/domain/commands/applyCommand';
+import { applyCommand, type CommandEnvironment } from '@tidelane/domain/commands/applyCommand';
 import type { Account } from '@tidelane/domain/commands/context';
 import { parseCommand, type ParsedCommand } from '@tidelane/domain/commands/parseCommand';
 import type { Command, CommandOutcome } from '@tidelane/domain/commands/protocol';
 import { Refusal } from '@tidelane/domain/commands/Refusal';
-import type { DocumentReader } from '@tidelane/domain/data/Transaction';
 import { getWriteName, type Write } from '@tidelane/domain/data/write';
 import { RETENTION_MS } from '@tidelane/domain/limits';
 import type { Receipt, RefusedOutcome } from '@tidelane/domain/model/receipt';
@@ -40,9 +39,8 @@ function commitCommand(command: ParsedCommand, account: Account): Promise<Comman
     const [receipt] = reader.getMany('receipts', [key]);
     if (receipt) return receipt.outcome;
 
-    const { outcome, writes } = await reader.runLogic(() =>
-      decideCommand(command, account, reader),
-    );
+    const environment = { reader, account, now: Date.now(), isServer: true };
+    const { outcome, writes } = await reader.runLogic(() => decideCommand(command, environment));
     if (outcome.status === 'applied') commitWrites(transaction, writes, outcome.revision);
     // A refusal gets a receipt too: a delayed duplicate must not pass once the data has changed.
     const fields = { ...key, outcome: trimOutcome(outcome), expires_at: Date.now() + RETENTION_MS };
@@ -51,14 +49,9 @@ function commitCommand(command: ParsedCommand, account: Account): Promise<Comman
   });
 }
 
-function decideCommand(command: ParsedCommand, account: Account, reader: DocumentReader): Decision {
+function decideCommand(command: ParsedCommand, environment: CommandEnvironment): Decision {
   try {
-    const { transaction, result = null } = applyCommand(command, {
-      reader,
-      account,
-      now: Date.now(),
-      isServer: true,
-    });
+    const { transaction, result = null } = applyCommand(command, environment);
     const writes = transaction.listWrites();
     const revision = transaction.getNextRevision();
     return {
