@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 import BootSplash from 'react-native-bootsplash';
+import { queryClient } from '../src/store/queryClient';
 import { ENTRY_TIMEOUT_MS, loadEntry } from './loadEntry';
 
 const RENDER_TIMEOUT_MS = 60_000;
@@ -22,6 +23,9 @@ beforeAll(() => {
   });
   globalThis.fetch = jest.fn();
   globalThis.XMLHttpRequest = jest.fn();
+  // A finite gcTime starts a timer after each mutation, which keeps Jest from exiting.
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
   ReleaseApp = loadEntry('../index');
   [googleConfiguration] = GoogleSignin.configure.mock.lastCall;
 });
