@@ -3,6 +3,8 @@ const mobileConfig = require('./mobile/jest.config');
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: ['<rootDir>/dev/out/', '<rootDir>/backend/dist/'],
+  // Jest's resolver misreads the "./*/*" pattern in chrono-node's exports.
+  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

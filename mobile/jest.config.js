@@ -26,6 +26,8 @@ function createProject(platform) {
     haste: { ...haste, defaultPlatform: platform },
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: '<rootDir>/test/resolver.js',
+    // Jest's resolver misreads the "./*/*" pattern in chrono-node's exports.
+    moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
     transform: { '\\.(m?js|tsx?)$': ['babel-jest', { cwd: __dirname }] },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
