@@ -65,3 +65,17 @@ export async function chooseOption(page: Page, ownerName: string, itemName: stri
   await getButton(page, `Options for ${ownerName}`).click();
   await chooseMenuItem(page, itemName);
 }
+
+/** Matches one element for each row of the lane. */
+export function getLaneCell(page: Page, laneName: string, columnName: string): Locator {
+  return page.getByTestId(`cell:${laneName}, ${columnName}`);
+}
+
+/** The copy of a card or a column that follows the finger. */
+export function getLiftedItem(page: Page): Locator {
+  return page.getByTestId('lifted-item');
+}
+
+export function getStripOption(page: Page, label: string): Locator {
+  return page.getByTestId('drop-strip').getByText(label, { exact: true });
+}

@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { usePermission, useWorkspaceStatus } from '../../store/useWorkspace';
 import { CalendarView } from '../calendar/CalendarView';
 import { useFilteredTasks } from '../filter/useFilteredTasks';
+import { LanesView } from '../lanes/LanesView';
 import { LoadingState } from '../shell/LoadingState';
 import type { ProjectViewProps } from '../tasks/taskProps';
 import { TimelineView } from '../timeline/TimelineView';
@@ -10,7 +11,7 @@ import { ColumnsView } from './ColumnsView';
 
 const VIEW_COMPONENTS: Record<BoardView, ComponentType<ProjectViewProps>> = {
   columns: ColumnsView,
-  people: ColumnsView,
+  people: LanesView,
   calendar: CalendarView,
   timeline: TimelineView,
 };

@@ -1,8 +1,12 @@
 import { groupTasksByColumn } from '@tidelane/domain/columns/groupTasksByColumn';
-import { createTableSelector, selectProjectTasks } from '../../store/selectors';
+import type { Task } from '@tidelane/domain/model/task';
+import type { Tables } from '@tidelane/sync/DocumentStore';
+import { weakMapMemoize } from 'reselect';
+import { selectProjectTasks } from '../../store/selectors';
 
-/** A project's unarchived tasks by column id, in board order. Takes the project's id. */
-export const selectTasksByColumn = createTableSelector(
-  [selectProjectTasks, tables => tables.columns],
-  groupTasksByColumn,
-);
+export const getTasksByColumn = weakMapMemoize(groupTasksByColumn);
+
+/** A project's unarchived tasks by column id, in board order. */
+export function selectTasksByColumn(tables: Tables, projectId: string): Map<string, Task[]> {
+  return getTasksByColumn(selectProjectTasks(tables, projectId), tables.columns);
+}

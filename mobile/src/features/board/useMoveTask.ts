@@ -2,7 +2,6 @@ import type { Task } from '@tidelane/domain/model/task';
 import {
   findOrigin,
   resolveDestination,
-  type Destination,
   type MoveTarget,
 } from '@tidelane/domain/tasks/destinations';
 import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
@@ -23,12 +22,13 @@ export function useMoveTask(): MoveTask {
 
   return useMemo(() => {
     /** Returns the slot that the task left, or null when it did not move. */
-    function dispatchMove(task: Task, target: MoveTarget): Destination | null {
+    function dispatchMove(task: Task, target: MoveTarget): MoveTarget | null {
       const tasksByColumn = selectTasksByColumn(getTables(), task.project_id);
       const origin = findOrigin(tasksByColumn, task.id);
       const destination = resolveDestination(tasksByColumn, task.id, target);
       if (!origin) showToast({ message: 'This card is no longer on the board' });
-      if (!origin || isEqual(origin, destination)) return null;
+      if (!origin || isEqual(destination, resolveDestination(tasksByColumn, task.id, origin)))
+        return null;
       return dispatch('task.move', { ...getTaskReference(task), ...destination }) ? origin : null;
     }
 
@@ -36,10 +36,10 @@ export function useMoveTask(): MoveTask {
       const origin = dispatchMove(task, target);
       if (!origin) return;
       showToast({
-        message: describeMove(getTables(), task, origin.column_id, target.columnId),
+        message: describeMove(getTables(), task, origin.columnId, target.columnId),
         action: {
           label: 'Undo',
-          onPress: () => dispatchMove(task, { columnId: origin.column_id, slot: origin }),
+          onPress: () => dispatchMove(task, origin),
         },
       });
     };

@@ -1,7 +1,8 @@
-import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '../../ui/useStableCallback';
 import type { Point } from './dragTypes';
 import { LiftedItem } from './LiftedItem';
 import type { Drag } from './useDrag';
@@ -35,19 +36,11 @@ export function DragArea<Item, Target>({
   children,
 }: DragAreaProps<Item, Target>): ReactElement {
   const { lift, isLifted, release, markReleased } = drag;
-  const latestProps = useRef({ lift, onDrop });
-  useLayoutEffect(() => {
-    latestProps.current = { lift, onDrop };
-  });
 
-  const finishDrag = useCallback(
-    (target: Target | null) => {
-      const props = latestProps.current;
-      if (props.lift && target !== null) props.onDrop(props.lift.item, target);
-      markReleased();
-    },
-    [markReleased],
-  );
+  const finishDrag = useStableCallback((target: Target | null) => {
+    if (lift && target !== null) onDrop(lift.item, target);
+    markReleased();
+  });
 
   const releaseItem = useCallback(
     (isCancelled: boolean) => {

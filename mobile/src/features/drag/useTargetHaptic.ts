@@ -3,12 +3,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useHaptics } from '../../ui/useHaptics';
 
 /** Plays a haptic whenever the lifted item passes from one drop target to another. */
-export function useTargetHaptic(targetKey: DerivedValue<string | null>): void {
+export function useTargetHaptic<Key extends string | number>(
+  targetKey: DerivedValue<Key | null>,
+): void {
   const playHaptic = useHaptics();
   useAnimatedReaction(
     () => targetKey.get(),
     (key, previousKey) => {
-      if (key && previousKey && key !== previousKey) scheduleOnRN(playHaptic, 'selection');
+      if (key !== null && previousKey !== null && key !== previousKey)
+        scheduleOnRN(playHaptic, 'selection');
     },
   );
 }

@@ -8,7 +8,7 @@ export interface MoveTarget {
 }
 
 /** A slot as `task.move` names it. */
-export interface Destination extends Neighbors {
+interface Destination extends Neighbors {
   column_id: string;
 }
 
@@ -30,15 +30,12 @@ export function resolveDestination(
 }
 
 /** Returns the slot that task `taskId` occupies, or undefined when it is not on the board. */
-export function findOrigin(tasksByColumn: TasksByColumn, taskId: string): Destination | undefined {
-  for (const [column_id, tasks] of tasksByColumn) {
+export function findOrigin(tasksByColumn: TasksByColumn, taskId: string): MoveTarget | undefined {
+  for (const [columnId, tasks] of tasksByColumn) {
     const index = tasks.findIndex(task => task.id === taskId);
     if (index < 0) continue;
-    return {
-      column_id,
-      previous_id: tasks[index - 1]?.id ?? null,
-      next_id: tasks[index + 1]?.id ?? null,
-    };
+    const siblings = tasks.filter(task => task.id !== taskId);
+    return { columnId, slot: getNeighborsAt(siblings, index) };
   }
   return undefined;
 }

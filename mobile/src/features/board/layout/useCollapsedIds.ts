@@ -1,0 +1,16 @@
+import { xor } from 'es-toolkit';
+import { z } from 'zod';
+import { setSavedValue, useSavedValue } from '../../../store/savedValues';
+import { useStableCallback } from '../../../ui/useStableCallback';
+
+const idsSchema = z.array(z.string());
+const NO_IDS: string[] = [];
+
+/** Returns the ids that the user has collapsed on this device, and the function that toggles one. */
+export function useCollapsedIds(name: string): [string[], (id: string) => void] {
+  const collapsedIds = useSavedValue(name, idsSchema) ?? NO_IDS;
+  const toggleCollapsed = useStableCallback((id: string) =>
+    setSavedValue(name, xor(collapsedIds, [id])),
+  );
+  return [collapsedIds, toggleCollapsed];
+}

@@ -1,0 +1,80 @@
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMoveActions } from '../board/cards/useMoveActions';
+import { useColumnScroll } from '../board/layout/useColumnScroll';
+import { DragArea } from '../drag/DragArea';
+import { DropStrip } from '../drag/DropStrip';
+import { useDrag } from '../drag/useDrag';
+import { useDropStrip, type StripOption } from '../drag/useDropStrip';
+import { useFrozenValue } from '../drag/useFrozenValue';
+import { useListGeometry } from '../drag/useListGeometry';
+import { TaskCard } from '../tasks/TaskCard';
+import type { ProjectViewProps } from '../tasks/taskProps';
+import { ColumnNames } from './ColumnNames';
+import { LaneActionsContext, LiftedCardContext, type LaneCard } from './laneContext';
+import { LaneHighlight } from './LaneHighlight';
+import { LaneList } from './LaneList';
+import type { Lane, LaneRow } from './laneRows';
+import { useLanes } from './useLanes';
+import { useLaneTargets } from './useLaneTargets';
+import { useMoveToLane } from './useMoveToLane';
+
+/** A lane for each person across the board's columns. Dragging between lanes reassigns a card. */
+export function LanesView({
+  projectId,
+  tasks,
+  isReadOnly,
+  onOpenTask,
+}: ProjectViewProps): ReactElement {
+  const drag = useDrag<LaneCard>();
+  const board = useFrozenValue(useLanes(projectId, tasks), drag.isDragging);
+  const scroll = useColumnScroll(`board/${projectId}/lanesOffset`, board.layout);
+  const geometry = useListGeometry<LaneRow>();
+  const strip = useDropStrip(drag, board.lanes.map(getStripOption));
+  const { hoveredCell, ...dropResolver } = useLaneTargets(drag, { board, scroll, geometry, strip });
+  const { runMoveAction, moveSheet } = useMoveActions(board);
+  const moveToLane = useMoveToLane();
+  const { toggleCollapsed } = board;
+  const liftCard = drag.liftItem;
+  const actions = useMemo(
+    () => ({ isReadOnly, openTask: onOpenTask, liftCard, runMoveAction, toggleCollapsed }),
+    [isReadOnly, onOpenTask, liftCard, runMoveAction, toggleCollapsed],
+  );
+
+  return (
+    <DragArea
+      drag={drag}
+      {...dropResolver}
+      renderLifted={({ task }) => <TaskCard task={task} />}
+      onDrop={moveToLane}
+    >
+      <ScrollView ref={scroll.scrollRef} {...scroll.scrollViewProps}>
+        <View style={styles.content}>
+          <ColumnNames columns={board.columns} spans={board.layout.spans} />
+          <View style={styles.content}>
+            <LaneActionsContext value={actions}>
+              <LiftedCardContext value={drag.lift?.item}>
+                <LaneList
+                  projectId={projectId}
+                  board={board}
+                  scroll={scroll}
+                  geometry={geometry}
+                  bottomInset={strip.clearance}
+                />
+              </LiftedCardContext>
+            </LaneActionsContext>
+            {drag.isDragging && <LaneHighlight cell={hoveredCell} />}
+          </View>
+        </View>
+      </ScrollView>
+      {drag.isDragging && <DropStrip drag={drag} strip={strip} title="Or drop on a person" />}
+      {moveSheet}
+    </DragArea>
+  );
+}
+
+function getStripOption(lane: Lane): StripOption {
+  return { label: lane.name, tone: lane.member ? 'brand' : 'neutral' };
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, overflow: 'hidden' } });
