@@ -11,10 +11,9 @@ const SOURCE_DIRECTORIES = [
 ];
 
 /** Stands for any argument: an index depends on a query's fields, not on its values. */
-const ANY_VALUE = new Proxy(
-  {},
-  { get: (_target, key) => (key === Symbol.toPrimitive ? () => 1 : ANY_VALUE) },
-);
+const ANY_VALUE = new Proxy(() => ANY_VALUE, {
+  get: (_target, key) => (key === Symbol.toPrimitive ? () => 1 : ANY_VALUE),
+});
 
 export function listSourceFiles() {
   return SOURCE_DIRECTORIES.flatMap(directory =>
