@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { chunk, range } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { chunk } from 'es-toolkit';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Card } from './Card';
 import { CardSegment } from './CardSegment';
 import { createStyles } from './createStyles';
+import { Grid } from './Grid';
 import { useContentInsets } from './useContentInsets';
 import { useLayout } from './useLayout';
 
@@ -28,7 +30,7 @@ type Row<Item> =
 
 const TABLET_COLUMN_COUNT = 2;
 
-/** The scrolling content of a `Screen` as recycled rows, with one card for each section. */
+/** The scrolling content of a `Screen` as recycled rows: a card per section, or a grid on a tablet. */
 export function SectionCardList<Item extends { id: string }>({
   sections,
   renderItem,
@@ -38,21 +40,30 @@ export function SectionCardList<Item extends { id: string }>({
 }: SectionCardListProps<Item>): ReactElement {
   const styles = useStyles();
   const contentInsets = useContentInsets('wide');
-  const columnCount = useLayout().isTablet ? TABLET_COLUMN_COUNT : 1;
+  const { isTablet } = useLayout();
+  const columnCount = isTablet ? TABLET_COLUMN_COUNT : 1;
 
   function renderRow(row: Row<Item>): ReactElement {
     if (row.kind === 'header') return <View style={styles.header}>{row.header}</View>;
+    if (isTablet) {
+      return (
+        <View style={styles.gridRow}>
+          <Grid tabletColumnCount={TABLET_COLUMN_COUNT}>
+            {row.items.map((item, index) => (
+              <Card key={index} padding="none" style={styles.gridCard}>
+                {renderItem(item)}
+              </Card>
+            ))}
+          </Grid>
+        </View>
+      );
+    }
     return (
-      <CardSegment isFirst={row.isFirst} isLast={row.isLast} style={styles.row}>
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         {!row.isFirst && <View style={styles.divider} />}
-        {range(columnCount).map(index => {
-          const item = row.items[index];
-          return (
-            <View key={index} style={styles.cell}>
-              {item && renderItem(item)}
-            </View>
-          );
-        })}
+        {row.items.map((item, index) => (
+          <Fragment key={index}>{renderItem(item)}</Fragment>
+        ))}
       </CardSegment>
     );
   }
@@ -92,14 +103,7 @@ function listRows<Item extends { id: string }>(
 const useStyles = createStyles(({ colors, spacing }) => ({
   listHeader: { paddingBottom: spacing.lg },
   header: { paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.lg },
-  cell: { flex: 1, justifyContent: 'center' },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.lg,
-    right: spacing.lg,
-    height: 1,
-    backgroundColor: colors.border,
-  },
+  gridRow: { paddingBottom: spacing.md },
+  gridCard: { flexGrow: 1, justifyContent: 'center' },
+  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
 }));

@@ -12,6 +12,8 @@ interface AssigneePickerProps {
   onChange(changes: TaskChanges): void;
   /** The accessible name of the trigger. */
   label?: string;
+  /** Removes the trigger but keeps an open list, as when a card loses its last avatar. */
+  isTriggerHidden?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -21,6 +23,7 @@ export function AssigneePicker({
   tasks,
   onChange,
   label = 'Change assignees',
+  isTriggerHidden = false,
   style,
   children,
 }: AssigneePickerProps): ReactElement {
@@ -34,6 +37,19 @@ export function AssigneePicker({
     setResetCount(resetCount + 1);
   }
 
+  function renderTrigger(openList: () => void): ReactElement | null {
+    if (isTriggerHidden) return null;
+    const handlePress = (): void => {
+      setOpenedTaskId(tasks[0]?.id);
+      openList();
+    };
+    return (
+      <Touchable aria-label={label} onPress={handlePress} style={styles.trigger}>
+        {children}
+      </Touchable>
+    );
+  }
+
   return (
     <SelectBase
       key={resetCount}
@@ -41,19 +57,8 @@ export function AssigneePicker({
       label="Assignees"
       isMultiple
       isSearchable
-      style={style}
-      renderTrigger={openList => (
-        <Touchable
-          aria-label={label}
-          onPress={() => {
-            setOpenedTaskId(tasks[0]?.id);
-            openList();
-          }}
-          style={styles.trigger}
-        >
-          {children}
-        </Touchable>
-      )}
+      style={!isTriggerHidden && style}
+      renderTrigger={renderTrigger}
     />
   );
 }

@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { selectProjectColumns } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
 import { Checkbox } from '../../ui/Checkbox';
+import { useBulkActions } from '../selection/useBulkActions';
 import { TaskRow } from '../team/TaskRow';
 import { TaskTimerButton } from '../time/TaskTimerButton';
-import { useCompleteTask } from './useCompleteTask';
 
 interface MyTaskRowProps {
   task: Task;
@@ -15,7 +15,7 @@ interface MyTaskRowProps {
 
 /** A row of My work. It can complete the task when the task's board has a done column. */
 export const MyTaskRow = memo(function MyTaskRow({ task, caption }: MyTaskRowProps): ReactElement {
-  const completeTask = useCompleteTask();
+  const { moveTasks } = useBulkActions(task.project_id);
   const location = useDocuments(tables =>
     caption === 'project'
       ? tables.projects.get(task.project_id)
@@ -35,7 +35,7 @@ export const MyTaskRow = memo(function MyTaskRow({ task, caption }: MyTaskRowPro
             isLabelHidden
             shape="circle"
             isChecked={false}
-            onChange={() => completeTask(task, doneColumn)}
+            onChange={() => moveTasks([task], doneColumn)}
           />
         )
       }

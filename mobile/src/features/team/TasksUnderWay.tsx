@@ -1,4 +1,3 @@
-import type { Task } from '@tidelane/domain/model/task';
 import { compareUrgency } from '@tidelane/domain/team/compareUrgency';
 import { isUnderWay } from '@tidelane/domain/team/load';
 import { spacing } from '@tidelane/theme';
@@ -8,18 +7,22 @@ import { selectColumnsByProject } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
+import { selectUserRunningEntry } from '../time/timerSelectors';
+import type { Assignee } from './useTeam';
 
 const MAX_SHOWN_COUNT = 3;
 
 interface TasksUnderWayProps {
-  openTasks: Task[];
+  assignee: Assignee;
 }
 
-/** The most urgent of a person's tasks that are under way, each with its column. */
-export function TasksUnderWay({ openTasks }: TasksUnderWayProps): ReactElement | null {
+/** The most urgent of a person's tasks under way, except the one that their timer line names. */
+export function TasksUnderWay({ assignee }: TasksUnderWayProps): ReactElement | null {
   const columnsByProject = useDocuments(selectColumnsByProject);
   const columnsById = useDocuments(tables => tables.columns);
-  const tasks = openTasks
+  const runningEntry = useDocuments(tables => selectUserRunningEntry(tables, assignee.id ?? ''));
+  const tasks = assignee.tasks
+    .filter(task => task.id !== runningEntry?.task_id)
     .filter(task => isUnderWay(task, columnsByProject[task.project_id] ?? []))
     .sort(compareUrgency);
   if (tasks.length === 0) return null;

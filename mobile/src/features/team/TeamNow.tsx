@@ -44,7 +44,7 @@ export function TeamNow({ team, header, onOpenAssignee }: TeamNowProps): ReactEl
           maxTaskCount={maxTaskCount}
           weekHours={weekHoursByMember.get(assignee.id ?? '')}
         />
-        <TasksUnderWay openTasks={assignee.tasks} />
+        <TasksUnderWay assignee={assignee} />
       </Card>
     );
   }

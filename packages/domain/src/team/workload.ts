@@ -1,7 +1,7 @@
-import { range } from 'es-toolkit';
-import { addDays, countDaysBetween, getWeekRange, type DayRange } from '../days';
+import { addDays, getWeekRange, listDays, type DayRange } from '../days';
 import type { Day } from '../model/base';
 import type { Task } from '../model/task';
+import { getTaskRange } from '../scheduling/taskRange';
 import { isOverdue } from '../tasks/progress';
 
 /** A day that this many of one person's tasks cover is heavy. */
@@ -33,9 +33,8 @@ export function getPeriod(
     return { kind: unit, from: day, to: day, days: [day] };
   }
   const week = getWeekRange(addDays(today, index * 7), firstDayOfWeek);
-  const from = index === 0 ? today : week.from;
-  const days = range(countDaysBetween(from, week.to) + 1).map(offset => addDays(from, offset));
-  return { kind: unit, from, to: week.to, days };
+  const range = index === 0 ? { ...week, from: today } : week;
+  return { kind: unit, ...range, days: listDays(range) };
 }
 
 /** `openTasks` are those of one person. */
@@ -64,11 +63,9 @@ export function findHeavyDay(openTasks: readonly Task[], days: readonly Day[]): 
   });
 }
 
-/** A task covers its start to its deadline, or its one date. */
-function overlapsRange({ start_date, due_date }: Task, { from, to }: DayRange): boolean {
-  const firstDay = start_date ?? due_date;
-  const lastDay = due_date ?? start_date;
-  return firstDay !== null && lastDay !== null && firstDay <= to && lastDay >= from;
+function overlapsRange(task: Task, { from, to }: DayRange): boolean {
+  const taskRange = getTaskRange(task);
+  return taskRange !== null && taskRange.from <= to && taskRange.to >= from;
 }
 
 /** Includes a task whose only date is a past start, which no other column would count. */

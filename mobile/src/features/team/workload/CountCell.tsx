@@ -1,6 +1,7 @@
 import { formatCount } from '@tidelane/domain/formatCount';
 import { HEAVY_TASK_COUNT, type WorkloadCell } from '@tidelane/domain/team/workload';
 import { mixColors, type Theme } from '@tidelane/theme';
+import { clamp } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import type { GridColumn } from './useWorkloadColumns';
 
 /** The accent's share in the darkest cell, on which text still has a contrast of 4.5:1. */
 const MAX_ACCENT_WEIGHT = 0.52;
+const MIN_ACCENT_WEIGHT = 0.13;
 const DARKEST_DAY_COUNT = HEAVY_TASK_COUNT - 1;
 const DARKEST_WEEK_COUNT = 10;
 
@@ -69,7 +71,11 @@ function getCellColors(
   if (kind === 'overdue') return { backgroundColor: tones.danger.background, textColor: 'danger' };
   if (isHeavy) return { backgroundColor: tones.warning.background, textColor: 'warning' };
   const darkestCount = kind === 'week' ? DARKEST_WEEK_COUNT : DARKEST_DAY_COUNT;
-  const weight = MAX_ACCENT_WEIGHT * Math.min(1, tasks.length / darkestCount);
+  const weight = clamp(
+    (MAX_ACCENT_WEIGHT * tasks.length) / darkestCount,
+    MIN_ACCENT_WEIGHT,
+    MAX_ACCENT_WEIGHT,
+  );
   return {
     backgroundColor: mixColors(colors.accent, colors.surface, weight),
     textColor: 'default',
