@@ -48,6 +48,7 @@ export interface CommandDispatcherOptions {
 export class CommandDispatcher {
   readonly sender: OutboxSender;
   private readonly outcomeListeners = new Set<OutcomeListener>();
+  private actionId: string | undefined;
 
   constructor(private readonly options: CommandDispatcherOptions) {
     const { outbox, documents } = options;
@@ -71,7 +72,10 @@ export class CommandDispatcher {
     payload: CommandPayload<Type>,
     options: CommandOptions = {},
   ): string {
-    const command = this.createCommand(type, payload, options);
+    const command = {
+      ...this.createCommand(type, payload, options),
+      action_id: this.getActionId(),
+    };
     try {
       this.options.outbox.appendCommand(command, this.predictWrites(command));
       return command.id;
@@ -119,6 +123,13 @@ export class CommandDispatcher {
   subscribeToOutcomes(listener: OutcomeListener): () => void {
     this.outcomeListeners.add(listener);
     return () => this.outcomeListeners.delete(listener);
+  }
+
+  /** Returns the same id throughout one synchronous run, such as the chunks of a bulk edit. */
+  private getActionId(): string {
+    this.actionId ??= createUuid();
+    void Promise.resolve().then(() => (this.actionId = undefined));
+    return this.actionId;
   }
 
   private predictWrites(command: Command): Write[] {

@@ -29,6 +29,7 @@ export function applyCommand(
   const context: WriteContext = {
     transaction: new Transaction(reader, now),
     operationId: command.id,
+    actionId: command.action_id,
     workspaceId: command.workspace_id,
     actorId: account.id,
     now,

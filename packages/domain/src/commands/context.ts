@@ -7,6 +7,8 @@ export interface WriteContext {
   transaction: Transaction;
   /** The id of the command or of the job step. It is the same on every retry. */
   operationId: string;
+  /** The `action_id` of the command, if it has one. */
+  actionId?: string;
   workspaceId: string;
   actorId: string;
   /** The server's time, or the device's while the phone predicts the result. */

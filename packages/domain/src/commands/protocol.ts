@@ -15,6 +15,8 @@ export const commandSchema = z.strictObject({
   workspace_id: idSchema,
   /** By the device's clock. */
   issued_at: z.int().nonnegative(),
+  /** Shared by the commands that one user action is split into. */
+  action_id: idSchema.optional(),
   payload: z.unknown(),
 });
 
