@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { longPress, type PressedPointer } from './gestures';
 import { chooseMenuItem, getButton } from './navigation';
+import type { PointerType } from './pointerDriver';
 
 const CARD_TEST_ID_PREFIX = 'card:';
 
@@ -78,4 +80,35 @@ export function getLiftedItem(page: Page): Locator {
 
 export function getStripOption(page: Page, label: string): Locator {
   return page.getByTestId('drop-strip').getByText(label, { exact: true });
+}
+
+/** Long-presses a card or a column's header, and waits until it is lifted. */
+export async function liftItem(
+  page: Page,
+  item: Locator,
+  pointerType?: PointerType,
+): Promise<PressedPointer> {
+  const pointer = await longPress(page, item, { pointerType });
+  await getLiftedItem(page).waitFor({ state: 'attached' });
+  return pointer;
+}
+
+/** Releases `pointer`, and waits until the item has settled. */
+export async function dropItem(
+  page: Page,
+  pointer: Pick<PressedPointer, 'release'>,
+): Promise<void> {
+  await pointer.release();
+  await getLiftedItem(page).waitFor({ state: 'detached' });
+}
+
+/** Drags a card that is in the viewport to the top of a column, by way of the strip. */
+export async function dragCardToColumn(
+  page: Page,
+  title: string,
+  columnName: string,
+): Promise<void> {
+  const pointer = await liftItem(page, getCard(page, title));
+  await pointer.moveTo(getStripOption(page, columnName));
+  await dropItem(page, pointer);
 }

@@ -13,8 +13,15 @@ export interface PointerDriver {
   release(): Promise<void>;
 }
 
+interface TouchDriver extends PointerDriver {
+  /** Puts a second finger down at `point` while the first stays at `firstPoint`. */
+  addFinger(firstPoint: Point, point: Point): Promise<void>;
+  /** Ends the touch as the system does for an incoming call. */
+  cancel(): Promise<void>;
+}
+
 /** Playwright's touchscreen only taps, so touch input goes through the DevTools protocol. */
-async function createTouchDriver(page: Page): Promise<PointerDriver> {
+export async function createTouchDriver(page: Page): Promise<TouchDriver> {
   const session = await page.context().newCDPSession(page);
   return {
     async pressAt(point) {
@@ -25,6 +32,15 @@ async function createTouchDriver(page: Page): Promise<PointerDriver> {
     },
     async release() {
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+    async addFinger(firstPoint, point) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [firstPoint, point],
+      });
+    },
+    async cancel() {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
     },
   };
 }

@@ -4,10 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '../../ui/useStableCallback';
 import type { Point } from './dragTypes';
+import { DropStrip } from './DropStrip';
 import { LiftedItem } from './LiftedItem';
 import type { Drag } from './useDrag';
 import { useDragGesture } from './useDragGesture';
 import { useDragInterruptions } from './useDragInterruptions';
+import type { Strip } from './useDropStrip';
 
 /** The worklets that a release runs. Memoize them. */
 export interface DropResolver<Target> {
@@ -19,6 +21,8 @@ export interface DropResolver<Target> {
 
 interface DragAreaProps<Item, Target> extends DropResolver<Target> {
   drag: Drag<Item>;
+  /** Shown at the bottom during a drag. */
+  strip?: Strip;
   /** Renders the copy of the item that follows the finger. */
   renderLifted(item: Item): ReactNode;
   /** Not called for a cancelled drag or a release without a target. */
@@ -29,6 +33,7 @@ interface DragAreaProps<Item, Target> extends DropResolver<Target> {
 /** The region within which `Draggable`s move. It fills its parent and is the coordinate origin. */
 export function DragArea<Item, Target>({
   drag,
+  strip,
   getTarget,
   getDestination,
   renderLifted,
@@ -60,8 +65,9 @@ export function DragArea<Item, Target>({
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View ref={drag.areaRef} collapsable={false} style={styles.area}>
         {children}
+        {strip && drag.isDragging && <DropStrip drag={drag} strip={strip} />}
         {lift && (
-          <LiftedItem key={lift.id} drag={drag} lift={lift}>
+          <LiftedItem key={lift.id} drag={drag} lift={lift} strip={strip}>
             {renderLifted(lift.item)}
           </LiftedItem>
         )}

@@ -10,7 +10,7 @@ interface DraggableProps extends Omit<TouchableProps, 'ref' | 'onLongPress'> {
 }
 
 /** A button within a `DragArea` that a long press lifts. A lift never also fires `onPress`. */
-export function Draggable({ onLift, style, ...touchableProps }: DraggableProps): ReactElement {
+export function Draggable({ onLift, ...touchableProps }: DraggableProps): ReactElement {
   const viewRef = useRef<View>(null);
 
   function liftView(): void {
@@ -24,13 +24,8 @@ export function Draggable({ onLift, style, ...touchableProps }: DraggableProps):
       ref={viewRef}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onLift && liftView}
-      style={[styles.draggable, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  // The touch must target this view, because recycling can unmount any of its children.
-  draggable: { pointerEvents: 'box-only' },
-  pressed: { opacity: 0.8 },
-});
+const styles = StyleSheet.create({ pressed: { opacity: 0.8 } });

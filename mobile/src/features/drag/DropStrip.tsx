@@ -22,13 +22,12 @@ import { useTargetHaptic } from './useTargetHaptic';
 interface DropStripProps {
   drag: Drag<unknown>;
   strip: Strip;
-  title: string;
 }
 
 /** Every drop target in one panel at the bottom of a `DragArea`. Mount it during a drag. */
-export function DropStrip({ drag, strip, title }: DropStripProps): ReactElement {
+export function DropStrip({ drag, strip }: DropStripProps): ReactElement {
   const styles = useStyles();
-  const { options, clearance, scrollOffset, hoveredIndex } = strip;
+  const { title, options, clearance, scrollOffset, hoveredIndex } = strip;
   const { optionsPerRow, optionWidth, height } = strip.layout;
   const scrollRef = useAnimatedRef<ScrollView>();
   const isHovered = useDerivedValue(() => hoveredIndex.get() !== null);
@@ -86,8 +85,6 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     position: 'absolute',
     left: STRIP_MARGIN,
     right: STRIP_MARGIN,
-    // Above the lifted item, which would otherwise hide the options.
-    zIndex: 1,
     paddingHorizontal: STRIP_PADDING,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import Animated, {
-  interpolate,
   useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
@@ -10,25 +10,32 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles } from '../../ui/createStyles';
 import { DRAG_SPRING } from './dragSpring';
 import type { Lift } from './dragTypes';
+import { interpolatePose, LIFTED_POSE, RESTING_POSE } from './poses';
 import type { Drag } from './useDrag';
+import type { Strip } from './useDropStrip';
 
-const TILT_DEGREES = -2.5;
-const LIFTED_SCALE = 1.03;
-const FADED_SCALE = 0.6;
+const SHRUNK_SCALE = 0.5;
 
 interface LiftedItemProps {
   drag: Drag<unknown>;
   lift: Lift<unknown>;
+  /** Over the strip, the item shrinks and stays above it, so that it hides no option. */
+  strip: Strip | undefined;
   children: ReactNode;
 }
 
 /** The tilted copy of an item that follows the finger on the UI thread, then settles. */
-export function LiftedItem({ drag, lift, children }: LiftedItemProps): ReactElement {
+export function LiftedItem({ drag, lift, strip, children }: LiftedItemProps): ReactElement {
   const styles = useStyles();
   const { pointer, release, markSettled } = drag;
   const { id: liftId, frame } = lift;
   const liftProgress = useSharedValue(0);
   const settleProgress = useSharedValue(0);
+  const stripIndex = strip?.hoveredIndex;
+  const stripTop = lift.areaSize.height - (strip?.clearance ?? 0);
+  const dockProgress = useDerivedValue(() =>
+    withSpring(stripIndex && stripIndex.get() !== null ? 1 : 0, DRAG_SPRING),
+  );
 
   useEffect(() => liftProgress.set(withSpring(1, DRAG_SPRING)), [liftProgress]);
 
@@ -41,20 +48,34 @@ export function LiftedItem({ drag, lift, children }: LiftedItemProps): ReactElem
   );
 
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y } = pointer.get()?.translation ?? { x: 0, y: 0 };
+    const touch = pointer.get();
+    const followingPose = {
+      ...interpolatePose(RESTING_POSE, LIFTED_POSE, liftProgress.get()),
+      ...touch?.translation,
+    };
+    const dockedPose = {
+      ...LIFTED_POSE,
+      x: (touch?.x ?? 0) - frame.x - frame.width / 2,
+      y: stripTop - frame.y - (frame.height * (1 + SHRUNK_SCALE)) / 2,
+      scale: SHRUNK_SCALE,
+    };
+    const heldPose = interpolatePose(followingPose, dockedPose, dockProgress.get());
     const destination = release.get()?.destination;
-    const settled = destination
-      ? { x: destination.x - frame.x, y: destination.y - frame.y, scale: 1, opacity: 1 }
-      : { x, y, scale: FADED_SCALE, opacity: 0 };
-    const scale = interpolate(liftProgress.get(), [0, 1], [1, LIFTED_SCALE]);
-    const progress = settleProgress.get();
+    const settledPose = destination
+      ? { ...RESTING_POSE, x: destination.x - frame.x, y: destination.y - frame.y }
+      : { ...heldPose, scale: heldPose.scale * SHRUNK_SCALE, opacity: 0 };
+    const { x, y, scale, degrees, opacity } = interpolatePose(
+      heldPose,
+      settledPose,
+      settleProgress.get(),
+    );
     return {
-      opacity: interpolate(progress, [0, 1], [1, settled.opacity]),
+      opacity,
       transform: [
-        { translateX: interpolate(progress, [0, 1], [x, settled.x]) },
-        { translateY: interpolate(progress, [0, 1], [y, settled.y]) },
-        { rotate: `${(TILT_DEGREES * liftProgress.get() * (1 - progress)).toFixed(2)}deg` },
-        { scale: interpolate(progress, [0, 1], [scale, settled.scale]) },
+        { translateX: x },
+        { translateY: y },
+        { rotate: `${degrees.toFixed(2)}deg` },
+        { scale },
       ],
     };
   });

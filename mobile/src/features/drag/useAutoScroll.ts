@@ -14,6 +14,8 @@ import type { Drag } from './useDrag';
 const RAMP_DURATION_MS = 350;
 /** Limits the distance of one step after a dropped frame. */
 const MAX_FRAME_DURATION_MS = 50;
+/** An item that is lifted in an edge zone must leave it, or move this far toward the edge. */
+const MIN_TRANSLATION = 8;
 
 interface AutoScrollOptions<Scrollable extends object> {
   axis: 'x' | 'y';
@@ -47,13 +49,22 @@ export function useAutoScroll<Scrollable extends object>(
     durationMs: number;
   } | null>(null);
 
+  const isArmed = useSharedValue(false);
+
+  const getVelocity = useCallback(() => {
+    'worklet';
+    const touch = pointer.get();
+    if (!touch || !isLifted.get()) return 0;
+    const velocity = getEdgeVelocity(touch[axis], startInset, end);
+    const translationTowardEdge = Math.sign(velocity) * touch.translation[axis];
+    if (velocity === 0 || translationTowardEdge >= MIN_TRANSLATION) isArmed.set(true);
+    return isArmed.get() && isEnabled?.get() !== false ? velocity : 0;
+  }, [axis, end, isArmed, isEnabled, isLifted, pointer, startInset]);
+
   const advanceScroll = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
-      const touch = isLifted.get() && isEnabled?.get() !== false ? pointer.get() : null;
-      const velocity = touch
-        ? getEdgeVelocity(touch[axis], touch.translation[axis], startInset, end)
-        : 0;
+      const velocity = getVelocity();
       const direction = Math.sign(velocity);
       const previous = activeScroll.get();
       if (direction === 0 || timeSincePreviousFrame === null) {
@@ -70,9 +81,12 @@ export function useAutoScroll<Scrollable extends object>(
         scrollTo(scrollRef, axis === 'x' ? offset : 0, axis === 'y' ? offset : 0, false);
       }
     },
-    [activeScroll, axis, end, isEnabled, isLifted, pointer, scrollOffset, scrollRef, startInset],
+    [activeScroll, axis, getVelocity, scrollOffset, scrollRef],
   );
 
   const frameCallback = useFrameCallback(advanceScroll, false);
-  useEffect(() => frameCallback.setActive(isDragging), [frameCallback, isDragging]);
+  useEffect(() => {
+    isArmed.set(false);
+    frameCallback.setActive(isDragging);
+  }, [frameCallback, isArmed, isDragging]);
 }

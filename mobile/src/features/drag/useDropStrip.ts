@@ -20,6 +20,7 @@ export interface StripOption {
 }
 
 export interface Strip {
+  title: string;
   options: readonly StripOption[];
   layout: StripLayout;
   /** The distance from the strip's top to the bottom of the `DragArea`. */
@@ -32,6 +33,7 @@ export interface Strip {
 /** Tracks the finger over a `DropStrip` of `options`. */
 export function useDropStrip(
   { lift, pointer }: Drag<unknown>,
+  title: string,
   options: readonly StripOption[],
 ): Strip {
   const areaWidth = useContext(ContentWidthContext);
@@ -52,5 +54,5 @@ export function useDropStrip(
     return Math.min(index, optionCount - 1);
   });
 
-  return { options, layout, clearance, scrollOffset, hoveredIndex };
+  return { title, options, layout, clearance, scrollOffset, hoveredIndex };
 }

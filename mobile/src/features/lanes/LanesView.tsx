@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMoveActions } from '../board/cards/useMoveActions';
 import { useColumnScroll } from '../board/layout/useColumnScroll';
 import { DragArea } from '../drag/DragArea';
-import { DropStrip } from '../drag/DropStrip';
 import { useDrag } from '../drag/useDrag';
 import { useDropStrip, type StripOption } from '../drag/useDropStrip';
 import { useFrozenValue } from '../drag/useFrozenValue';
@@ -30,7 +29,7 @@ export function LanesView({
   const board = useFrozenValue(useLanes(projectId, tasks), drag.isDragging);
   const scroll = useColumnScroll(`board/${projectId}/lanesOffset`, board.layout);
   const geometry = useListGeometry<LaneRow>();
-  const strip = useDropStrip(drag, board.lanes.map(getStripOption));
+  const strip = useDropStrip(drag, 'Or drop on a person', board.lanes.map(getStripOption));
   const { hoveredCell, ...dropResolver } = useLaneTargets(drag, { board, scroll, geometry, strip });
   const { runMoveAction, moveSheet } = useMoveActions(board);
   const moveToLane = useMoveToLane();
@@ -44,6 +43,7 @@ export function LanesView({
   return (
     <DragArea
       drag={drag}
+      strip={strip}
       {...dropResolver}
       renderLifted={({ task }) => <TaskCard task={task} />}
       onDrop={moveToLane}
@@ -67,7 +67,6 @@ export function LanesView({
           </View>
         </View>
       </ScrollView>
-      {drag.isDragging && <DropStrip drag={drag} strip={strip} title="Or drop on a person" />}
       {moveSheet}
     </DragArea>
   );

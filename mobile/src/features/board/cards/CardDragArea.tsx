@@ -3,7 +3,6 @@ import type { Task } from '@tidelane/domain/model/task';
 import { getNeighborsAt } from '@tidelane/domain/ordering';
 import type { ReactElement, ReactNode } from 'react';
 import { DragArea } from '../../drag/DragArea';
-import { DropStrip } from '../../drag/DropStrip';
 import type { Drag } from '../../drag/useDrag';
 import { useDropStrip, type StripOption } from '../../drag/useDropStrip';
 import { TaskCard } from '../../tasks/TaskCard';
@@ -23,7 +22,7 @@ interface CardDragAreaProps {
 /** Lets cards be dragged to a slot of any column, or onto the strip of all columns. */
 export function CardDragArea({ drag, board, scroll, children }: CardDragAreaProps): ReactElement {
   const moveTask = useMoveTask();
-  const strip = useDropStrip(drag, board.columns.map(getStripOption));
+  const strip = useDropStrip(drag, 'Or drop on a column', board.columns.map(getStripOption));
   const { cardDrag, ...dropResolver } = useCardTargets(drag, board.layout, scroll, strip);
 
   function dropCard(task: Task, { columnId, slot }: CardTarget): void {
@@ -37,12 +36,12 @@ export function CardDragArea({ drag, board, scroll, children }: CardDragAreaProp
   return (
     <DragArea
       drag={drag}
+      strip={strip}
       {...dropResolver}
       renderLifted={task => <TaskCard task={task} />}
       onDrop={dropCard}
     >
       <CardDragContext value={cardDrag}>{children}</CardDragContext>
-      {drag.isDragging && <DropStrip drag={drag} strip={strip} title="Or drop on a column" />}
     </DragArea>
   );
 }

@@ -20,6 +20,7 @@ export interface CardDrag {
   shownTarget: SharedValue<CardTarget | null>;
   /** The top of the lifted card's own slot within the board. Written by the list that holds it. */
   originY: SharedValue<number>;
+  stripIndex: DerivedValue<number | null>;
   stripClearance: number;
 }
 

@@ -16,7 +16,7 @@ export function useCardSlot(
   geometry: ListGeometry<Task>,
 ): CardSlot {
   const { listRef, scrollOffset, rowSpans } = geometry;
-  const { drag, hoveredColumnId, shownTarget, originY, stripClearance } = useCardDrag();
+  const { drag, hoveredColumnId, shownTarget, originY, stripIndex, stripClearance } = useCardDrag();
   const { pointer } = drag;
   const lift = drag.isDragging ? drag.lift : null;
 
@@ -47,7 +47,8 @@ export function useCardSlot(
       const cardStart = lifted.liftY + touch.translation.y - LIST_TOP + scrollOffset.get();
       return findSlot(rowSpans.get(), lifted, cardStart);
     }
-    return lifted.index !== NO_INDEX && hoveredColumnId.get() === null ? lifted : null;
+    const hasTarget = hoveredColumnId.get() !== null || stripIndex.get() !== null;
+    return lifted.index === NO_INDEX || hasTarget ? null : lifted;
   });
 
   useAnimatedReaction(

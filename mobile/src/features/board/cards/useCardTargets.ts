@@ -50,8 +50,8 @@ export function useCardTargets(
   );
 
   const cardDrag = useMemo(
-    () => ({ drag, hoveredColumnId, shownTarget, originY, stripClearance }),
-    [drag, hoveredColumnId, shownTarget, originY, stripClearance],
+    () => ({ drag, hoveredColumnId, shownTarget, originY, stripIndex, stripClearance }),
+    [drag, hoveredColumnId, shownTarget, originY, stripIndex, stripClearance],
   );
   return { cardDrag, getTarget, getDestination };
 }
