@@ -1,3 +1,4 @@
+import { insertAttachment } from '@tidelane/domain/attachments/insertAttachment';
 import { insertComment, type NewComment } from '@tidelane/domain/comments/insertComment';
 import type { Comment } from '@tidelane/domain/model/comment';
 import type { Plan } from '@tidelane/domain/model/plan';
@@ -7,8 +8,13 @@ import { insertPlan } from '@tidelane/domain/plans/insertPlan';
 import type { PlanAnswers } from '@tidelane/domain/plans/planAnswers';
 import { insertSubtask } from '@tidelane/domain/subtasks/insertSubtask';
 import { updateSubtaskCounts } from '@tidelane/domain/subtasks/updateSubtaskCounts';
+import {
+  getTaskReference,
+  requireTask,
+  type TaskReference,
+} from '@tidelane/domain/tasks/requireTask';
 import { randomUUID } from 'node:crypto';
-import type { TestWorkspace } from './testWorkspace';
+import { createTestWorkspace, type TestWorkspace } from './testWorkspace';
 
 export interface TestSubtask {
   title: string;
@@ -55,4 +61,29 @@ export function addPlan(
   answers: Partial<PlanAnswers>,
 ): Promise<Plan> {
   return workspace.seed(context => insertPlan(context, task, answers));
+}
+
+/** Writes an image attachment whose file is in no store. */
+export function addMissingAttachment(
+  workspace: TestWorkspace,
+  task: Task,
+  fileName: string,
+): Promise<void> {
+  const file = { file_name: fileName, mime: 'image/png', size_bytes: 480_000 };
+  return workspace.seed(context =>
+    insertAttachment(context, requireTask(context, getTaskReference(task)), randomUUID(), file),
+  );
+}
+
+interface WorkspaceWithTask {
+  workspace: TestWorkspace;
+  task: Task;
+  reference: TaskReference;
+}
+
+/** Adds the task "Launch email" to `workspace`, which defaults to a new one. */
+export async function createTestTask(workspace?: TestWorkspace): Promise<WorkspaceWithTask> {
+  workspace ??= await createTestWorkspace();
+  const [task] = (await workspace.addTasks([{ title: 'Launch email' }])) as [Task];
+  return { workspace, task, reference: getTaskReference(task) };
 }

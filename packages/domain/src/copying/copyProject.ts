@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { queryColumns } from '../columns/columnQueries';
 import type { WriteContext } from '../commands/context';
 import { defineCommand, type JobDefinition } from '../commands/definitions';
 import { deriveId } from '../commands/deriveId';
 import { enqueueJob } from '../commands/jobs';
-import { queryByProject } from '../data/scopeQueries';
 import type { Documents } from '../model/collections';
 import type { Column } from '../model/column';
 import { comparePositions } from '../ordering';
@@ -43,8 +43,7 @@ const COPY_ORDER: CopiedCollection[] = ['tasks', 'subtasks', 'checklist_items', 
 
 function listColumns({ transaction, workspaceId }: WriteContext, projectId: string): Column[] {
   return transaction
-    .query(queryByProject('columns', { workspace_id: workspaceId, project_id: projectId }))
-    .filter(column => !column.merge_target_id)
+    .query(queryColumns({ workspace_id: workspaceId, project_id: projectId }))
     .sort(comparePositions);
 }
 
