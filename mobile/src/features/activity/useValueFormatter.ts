@@ -3,7 +3,7 @@ import type { Priority } from '@tidelane/domain/model/task';
 import { FREQUENCY_LABELS } from '@tidelane/domain/recurrence/frequencyLabels';
 import { useDayFormat } from '../../store/useDayFormat';
 import { useUserLookup } from '../../store/useUserLookup';
-import { PRIORITY_STYLES } from '../tasks/priorityStyles';
+import { PRIORITY_LABELS } from '../tasks/priorityLabels';
 import type { ValueFormatter } from './describeChange';
 
 export function useValueFormatter(): ValueFormatter {
@@ -12,7 +12,7 @@ export function useValueFormatter(): ValueFormatter {
   return (field, value) => {
     switch (field) {
       case 'priority':
-        return PRIORITY_STYLES[value as Priority].label;
+        return PRIORITY_LABELS[value as Priority];
       case 'recurrence':
         return FREQUENCY_LABELS[value as Recurrence['frequency']];
       case 'start_date':

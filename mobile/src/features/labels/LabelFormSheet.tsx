@@ -10,7 +10,7 @@ import { useDocuments } from '../../store/useDocuments';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ColorPicker } from '../../ui/ColorPicker';
-import { confirmAction } from '../../ui/confirmAction';
+import { confirmDiscard } from '../../ui/confirmDiscard';
 import { FormTextField } from '../../ui/FormTextField';
 import { Sheet } from '../../ui/Sheet';
 import { useSchemaForm } from '../../ui/useSchemaForm';
@@ -59,15 +59,7 @@ export function LabelFormSheet({
   });
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !dirtyFields.name ||
-      (await confirmAction({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (!dirtyFields.name || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -6,7 +6,7 @@ import type { TaskChanges } from '@tidelane/domain/taskEdits/editTask';
 import type { Tables } from '@tidelane/sync/DocumentStore';
 import { compact } from 'es-toolkit';
 import { describeCommand } from '../sync/describeCommand';
-import { PRIORITY_STYLES } from '../tasks/priorityStyles';
+import { PRIORITY_LABELS } from '../tasks/priorityLabels';
 
 type NameTables = Pick<Tables, 'labels' | 'categories' | 'members'>;
 
@@ -45,7 +45,7 @@ function describeTaskChanges(
 
   const valuesByField = {
     Title: changes.title,
-    Priority: priority && PRIORITY_STYLES[priority].label,
+    Priority: priority && PRIORITY_LABELS[priority],
     Category: category_id && (tables.categories.get(category_id)?.name ?? 'Deleted'),
     Start: start_date && formatDay(start_date),
     Deadline: due_date && formatDay(due_date),
