@@ -46,7 +46,10 @@ test('timer, My time and the Time panel', async ({ page }) => {
   await getButton(page, 'Close').click();
   await openTab(page, 'Projects');
   await openProject(page, 'Spring launch');
-  await page.getByRole('img', { name: /^Timer running/ }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('img', { name: /^Timer running/ })
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'time-board');
   await openTask(page, 'Write launch email sequence');
   await openSection(page, 'Time');

@@ -62,5 +62,5 @@ export function ReportTiles({ report, selection }: ReportSectionProps): ReactEle
 
 function describeChange(change: number, formatAmount: (amount: number) => string): string {
   if (change === 0) return 'Same as before';
-  return `${formatAmount(Math.abs(change))} ${change > 0 ? 'more' : 'less'} than before`;
+  return `${formatAmount(Math.abs(change))} ${change > 0 ? 'more' : 'fewer'} than before`;
 }

@@ -13,14 +13,14 @@ const MAX_FONT_SCALE = 1.4;
 
 /**
  * A running timer as "0:42:17". The font has no tabular digits, so hidden zeros, its widest digit,
- * reserve the width and keep the layout from shifting every second.
+ * reserve the width of the seconds and keep the layout still.
  */
 export function TimerClock({ startedAt, ...textProps }: TimerClockProps): ReactElement {
   const text = useElapsedText(startedAt, formatClockSeconds);
   return (
     <View>
       <Text {...textProps} aria-hidden maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.spacer}>
-        {text.replace(/\d/g, '0')}
+        {text.replace(/\d\d$/, '00')}
       </Text>
       <Text
         {...textProps}

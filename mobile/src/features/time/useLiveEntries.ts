@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useDocuments } from '../../store/useDocuments';
 import { useLiveQuery } from '../../store/useLiveQuery';
 import { useUserId } from '../../store/useSession';
-import { useWorkspace } from '../../store/useWorkspace';
+import { useWorkspace, useWorkspaceStatus } from '../../store/useWorkspace';
 import { useCurrentWeek } from './useCurrentWeek';
 
 interface LiveEntries {
@@ -19,6 +19,7 @@ interface LiveEntries {
 /** Listens to `query`, and omits the entries of deleted projects that await their purge. */
 export function useLiveEntries(query: Query<'time_entries'>): LiveEntries {
   const { documents, status } = useLiveQuery(query);
+  const { isStructureLoaded } = useWorkspaceStatus();
   const projectsById = useDocuments(tables => tables.projects);
   const entries = useMemo(
     () =>
@@ -27,7 +28,7 @@ export function useLiveEntries(query: Query<'time_entries'>): LiveEntries {
       ),
     [documents, projectsById],
   );
-  return { entries, isLoading: status === 'loading' };
+  return { entries, isLoading: status === 'loading' || !isStructureLoaded };
 }
 
 /** The user's entries of this week and the previous one in the open workspace. */

@@ -9,7 +9,7 @@ import { idSchema } from '../schemas';
 import { requireTask, taskReferenceSchema } from '../tasks/requireTask';
 import { insertEntry } from './entryWrites';
 import { stopEntry, stopLatestTimer } from './stopTimer';
-import { queryNextTimer, queryPreviousTimer } from './timeQueries';
+import { queryNextTimer, queryPreviousTimer, queryTimersStartedAt } from './timeQueries';
 import { getTimerState, recordTimerStart } from './timerState';
 
 const MAX_UTC_OFFSET_MIN = 14 * 60;
@@ -74,7 +74,11 @@ function insertDelayedTimer(
   const { transaction, actorId } = context;
   const [previous] = transaction.query(queryPreviousTimer(actorId, startedAt));
   const [next = latest] = transaction.query(queryNextTimer(actorId, startedAt));
-  if (previous) stopEntry(transaction, previous, startedAt);
+  // Timers of zero length share their start with the one that ran.
+  const previousTimers = previous
+    ? transaction.query(queryTimersStartedAt(actorId, previous.started_at))
+    : [];
+  previousTimers.forEach(timer => stopEntry(transaction, timer, startedAt));
   const entry = insertRunningEntry(context, start, startedAt);
   return stopEntry(transaction, entry, Math.min(next.started_at, latest.started_at));
 }

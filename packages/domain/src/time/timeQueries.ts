@@ -54,6 +54,10 @@ export function queryPreviousTimer(userId: string, instant: Instant): EntryQuery
   return { ...query, orderBy: ['started_at', 'desc'], limit: 1 };
 }
 
+export function queryTimersStartedAt(userId: string, instant: Instant): EntryQuery {
+  return filterUserTimers(userId, [['started_at', '==', instant]]);
+}
+
 /** Selects the user's first timer entry, in any workspace, that started after `instant`. */
 export function queryNextTimer(userId: string, instant: Instant): EntryQuery {
   const query = filterUserTimers(userId, [['started_at', '>', instant]]);

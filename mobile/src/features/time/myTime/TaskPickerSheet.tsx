@@ -4,7 +4,7 @@ import { isOpen } from '@tidelane/domain/tasks/progress';
 import { partition, uniq } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { selectActiveTasks } from '../../../store/selectors';
 import { useDocuments } from '../../../store/useDocuments';
 import { useUserId } from '../../../store/useSession';
@@ -56,15 +56,16 @@ export function TaskPickerSheet({
   return (
     <Sheet visible title={title} onClose={onClose}>
       <SearchField label="Search tasks" value={query} onChangeText={setQuery} />
-      {tasks.length > 0 ? (
-        <View>{tasks.slice(0, MAX_ROW_COUNT).map(renderTask)}</View>
-      ) : (
-        <EmptyState
-          icon={SearchX}
-          title="No tasks found"
-          message="Search for other words, or add the task to a board first."
-        />
-      )}
+      <View style={styles.results}>
+        {tasks.slice(0, MAX_ROW_COUNT).map(renderTask)}
+        {tasks.length === 0 && (
+          <EmptyState
+            icon={SearchX}
+            title="No tasks found"
+            message="Search for other words, or add the task to a board first."
+          />
+        )}
+      </View>
       {tasks.length > MAX_ROW_COUNT && (
         <Text variant="caption" color="muted" align="center">
           Search to find {tasks.length - MAX_ROW_COUNT} more.
@@ -84,3 +85,6 @@ function useSuggestedTasks(recentEntries: TimeEntry[]): Task[] {
     return uniq([...listEntryTasks(recentEntries, tasks), ...ownTasks, ...otherTasks]);
   }, [recentEntries, tasks, userId]);
 }
+
+// The minimum height keeps the search field from moving as the results shrink.
+const styles = StyleSheet.create({ results: { minHeight: 400 } });
