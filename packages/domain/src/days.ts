@@ -41,6 +41,10 @@ export function countMonthsBetween(from: Day, to: Day): number {
   return moment.utc(to).startOf('month').diff(moment.utc(from).startOf('month'), 'months');
 }
 
+export function getDayOfMonth(day: Day): number {
+  return Number(day.slice(-2));
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(day: Day): number {
   return moment.utc(day).day();

@@ -69,6 +69,14 @@ export function CardComposer({
     onCreated?.(lastTaskId);
   }
 
+  function renderDetails(): ReactElement {
+    if (suggestions.length > 0) {
+      return <SuggestionChips suggestions={suggestions} onAccept={replaceText} />;
+    }
+    if (hasPreview) return <EntryPreview draft={draft} />;
+    return <ComposerHint confirmation={feedback.confirmation} />;
+  }
+
   const toolbar = (
     <ComposerToolbar
       cardCount={entries.length}
@@ -87,13 +95,7 @@ export function CardComposer({
         onSelectionChange={event => draft.setCaretIndex(event.nativeEvent.selection.end)}
         onSubmit={submitDraft}
       />
-      <View style={styles.details}>
-        <SuggestionChips suggestions={suggestions} onAccept={replaceText} />
-        {hasPreview && <EntryPreview draft={draft} />}
-        {!hasPreview && suggestions.length === 0 && (
-          <ComposerHint confirmation={feedback.confirmation} />
-        )}
-      </View>
+      <View style={styles.details}>{renderDetails()}</View>
     </Sheet>
   );
 }

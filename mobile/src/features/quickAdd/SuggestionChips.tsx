@@ -9,11 +9,7 @@ interface SuggestionChipsProps {
 }
 
 /** The people, labels or priorities that complete the word being typed. */
-export function SuggestionChips({
-  suggestions,
-  onAccept,
-}: SuggestionChipsProps): ReactElement | null {
-  if (suggestions.length === 0) return null;
+export function SuggestionChips({ suggestions, onAccept }: SuggestionChipsProps): ReactElement {
   return (
     <ChipRow layout="scroll" label="Suggestions">
       {suggestions.map(({ term, completion }) => (

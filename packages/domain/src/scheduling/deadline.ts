@@ -16,6 +16,6 @@ export function getDeadlineChanges(dates: TaskDates, deadline: Day | null): Part
 }
 
 /** Returns the days from the start to the deadline, or 0 when either is missing. */
-export function countLeadDays({ start_date, due_date }: TaskDates): number {
+function countLeadDays({ start_date, due_date }: TaskDates): number {
   return start_date && due_date ? countDaysBetween(start_date, due_date) : 0;
 }

@@ -10,6 +10,10 @@ export function getTaskRange({ start_date, due_date }: TaskDates): DayRange | nu
   return from === null ? null : { from, to: due_date ?? from };
 }
 
+export function hasBothDates({ start_date, due_date }: TaskDates): boolean {
+  return start_date !== null && due_date !== null;
+}
+
 export function shiftDates({ start_date, due_date }: TaskDates, dayCount: number): TaskDates {
   return {
     start_date: start_date && addDays(start_date, dayCount),

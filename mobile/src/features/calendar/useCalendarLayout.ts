@@ -1,0 +1,19 @@
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ContentWidthContext } from '../../ui/useContentInsets';
+
+const MIN_WIDTH_FOR_TITLES = 640;
+
+interface CalendarLayout {
+  /** The cells list task titles, where a narrow grid has dots. */
+  hasTitles: boolean;
+  /** The day's tasks are beside the grid, not below it. */
+  isSideBySide: boolean;
+}
+
+export function useCalendarLayout(): CalendarLayout {
+  const width = useContext(ContentWidthContext);
+  const { height } = useWindowDimensions();
+  const hasTitles = width >= MIN_WIDTH_FOR_TITLES;
+  return { hasTitles, isSideBySide: hasTitles && width > height };
+}
