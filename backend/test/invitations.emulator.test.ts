@@ -58,8 +58,8 @@ describe('sending', () => {
 
   test("a member's address is skipped and reported", async () => {
     expect(await sendInvitations([workspace.admin.email, invitee.email])).toEqual({
-      invited_emails: [invitee.email],
-      member_emails: [workspace.admin.email],
+      invitation_ids: [getReference().invitation_id],
+      skipped_count: 1,
     });
   });
 
@@ -78,7 +78,7 @@ describe('sending', () => {
     await expect(sendInvitations(emails)).rejects.toThrow(
       'You can send at most 200 invitations a day',
     );
-    expect((await sendInvitations(emails.slice(1))).invited_emails).toHaveLength(198);
+    expect((await sendInvitations(emails.slice(1))).invitation_ids).toHaveLength(198);
   });
 });
 

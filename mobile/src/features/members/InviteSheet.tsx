@@ -36,18 +36,19 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
 
   useEffect(() => setSavedValue(draftName, typedEmails), [draftName, typedEmails]);
 
-  function finishInviting(result: SentInvitations): void {
+  function finishInviting(emails: string[], result: SentInvitations): void {
     setSavedValue(draftName, undefined);
     onClose();
     showToast({
       message: describeResult(result),
-      action: { label: 'Tell them', onPress: () => shareInvitation(result.invited_emails) },
+      action: { label: 'Tell them', onPress: () => shareInvitation(emails) },
     });
   }
 
   const submitForm = form.handleSubmit(values =>
-    execute('invitation.send', values).then(finishInviting, error =>
-      form.setError('emails', { message: getErrorMessage(error) }),
+    execute('invitation.send', values).then(
+      result => finishInviting(values.emails, result),
+      error => form.setError('emails', { message: getErrorMessage(error) }),
     ),
   );
 
@@ -79,8 +80,8 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
   );
 }
 
-function describeResult({ invited_emails, member_emails }: SentInvitations): string {
-  const summary = `${formatCount(invited_emails.length, 'person', 'people')} invited`;
-  if (member_emails.length === 0) return summary;
-  return `${summary}. ${formatCount(member_emails.length, 'was', 'were')} already in the workspace.`;
+function describeResult({ invitation_ids, skipped_count }: SentInvitations): string {
+  const summary = `${formatCount(invitation_ids.length, 'person', 'people')} invited`;
+  if (skipped_count === 0) return summary;
+  return `${summary}. ${formatCount(skipped_count, 'was', 'were')} already in the workspace.`;
 }

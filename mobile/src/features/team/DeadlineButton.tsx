@@ -9,8 +9,8 @@ import { usePermission } from '../../store/useWorkspace';
 import { createStyles } from '../../ui/createStyles';
 import { Pill } from '../../ui/Pill';
 import { Touchable } from '../../ui/Touchable';
+import { DeadlineSheet } from '../calendar/DeadlineSheet';
 import { Deadline } from '../tasks/Deadline';
-import { RescheduleSheet } from './RescheduleSheet';
 
 interface DeadlineButtonProps {
   task: Task;
@@ -44,7 +44,7 @@ export function DeadlineButton({ task }: DeadlineButtonProps): ReactElement {
           style={styles.pill}
         />
       </Touchable>
-      {editedTaskId === task.id && <RescheduleSheet task={task} onClose={closeSheet} />}
+      {editedTaskId === task.id && <DeadlineSheet task={task} onClose={closeSheet} />}
     </>
   );
 }

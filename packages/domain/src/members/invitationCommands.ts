@@ -11,7 +11,12 @@ import { ROLES, type Invitation } from '../model/member';
 import { emailSchema, idSchema } from '../schemas';
 import { requireWorkspace } from '../workspaces/requireWorkspace';
 import { addMember } from './addMember';
-import { DAILY_LIMIT_MESSAGE, isInvitationOpen, sendInvitations } from './invitations';
+import {
+  DAILY_LIMIT_MESSAGE,
+  getInvitationId,
+  isInvitationOpen,
+  sendInvitations,
+} from './invitations';
 import { queryUnansweredInvitations } from './memberQueries';
 
 const UNAVAILABLE_MESSAGE = 'This invitation is no longer available';
@@ -19,9 +24,10 @@ const UNAVAILABLE_MESSAGE = 'This invitation is no longer available';
 const invitationReferenceSchema = z.strictObject({ invitation_id: idSchema });
 
 export interface SentInvitations {
-  invited_emails: string[];
-  /** The addresses that were skipped because they belong to members. */
-  member_emails: string[];
+  /** Ids and not addresses, because a receipt stores the result and outlives a deleted account. */
+  invitation_ids: string[];
+  /** The number of addresses that were skipped because they belong to members. */
+  skipped_count: number;
 }
 
 export const sendInvitationsCommand = defineCommand({
@@ -34,16 +40,17 @@ export const sendInvitationsCommand = defineCommand({
   apply(context, { emails, role }): SentInvitations {
     const members = context.transaction.query(queryByWorkspace('members', context.workspaceId));
     const knownEmails = new Set(members.map(member => member.email));
-    const [member_emails, invited_emails] = partition(uniq(emails), email =>
-      knownEmails.has(email),
-    );
-    if (invited_emails.length === 0) {
-      const subject = member_emails.length === 1 ? 'This person is' : 'These people are';
+    const [memberEmails, invitedEmails] = partition(uniq(emails), email => knownEmails.has(email));
+    if (invitedEmails.length === 0) {
+      const subject = memberEmails.length === 1 ? 'This person is' : 'These people are';
       throw new Refusal('invalid', `${subject} already in the workspace`);
     }
-    requireWithinMemberLimit(members.length + invited_emails.length);
-    sendInvitations(context, invited_emails, role);
-    return { invited_emails, member_emails };
+    requireWithinMemberLimit(members.length + invitedEmails.length);
+    sendInvitations(context, invitedEmails, role);
+    return {
+      invitation_ids: invitedEmails.map(email => getInvitationId(context.workspaceId, email)),
+      skipped_count: memberEmails.length,
+    };
   },
 });
 
