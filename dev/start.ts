@@ -10,6 +10,7 @@ import { pollUntil } from './process/pollUntil';
 import { assertPortsAvailable, isPortInUse } from './process/portStatus';
 import { runCommand } from './process/runCommand';
 import { runScript } from './process/runScript';
+import { runScheduledJobs } from './runScheduledJobs';
 
 const DATA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'emulator-data');
 
@@ -42,7 +43,7 @@ async function runDevelopmentServers(): Promise<void> {
   const startup = Promise.all([seedDemoData(), pollUntil(() => isPortInUse(PORTS.web))]);
   await Promise.race([serverTermination, startup]);
   printSummary();
-  await serverTermination;
+  await Promise.race([serverTermination, runScheduledJobs()]);
 }
 
 runScript(runDevelopmentServers, { signalExitCode: 0 });

@@ -1,5 +1,38 @@
 import type { Task } from './model/task';
 
+/** What a `tidelane://` link opens. */
+export type LinkTarget =
+  | { kind: 'workspaces' }
+  | { kind: 'myWork'; workspaceId: string }
+  | { kind: 'board'; workspaceId: string; projectId: string }
+  | { kind: 'task'; workspaceId: string; projectId: string; taskId: string };
+
+export const WORKSPACES_LINK = 'tidelane://workspaces';
+
+const ID = '([0-9a-f-]{36})';
+const LINK_PATTERN = new RegExp(
+  `^${WORKSPACES_LINK}(?:/${ID}/(?:my-work|projects/${ID}(?:/tasks/${ID})?))?/?$`,
+);
+
+export function getMyWorkLink(workspaceId: string): string {
+  return `${WORKSPACES_LINK}/${workspaceId}/my-work`;
+}
+
+export function getBoardLink(workspaceId: string, projectId: string): string {
+  return `${WORKSPACES_LINK}/${workspaceId}/projects/${projectId}`;
+}
+
 export function getTaskLink(task: Pick<Task, 'workspace_id' | 'project_id' | 'id'>): string {
-  return `tidelane://workspaces/${task.workspace_id}/projects/${task.project_id}/tasks/${task.id}`;
+  return `${getBoardLink(task.workspace_id, task.project_id)}/tasks/${task.id}`;
+}
+
+/** Returns null for any `url` that this module did not create. */
+export function parseLink(url: string): LinkTarget | null {
+  const match = LINK_PATTERN.exec(url);
+  if (!match) return null;
+  const [, workspaceId, projectId, taskId] = match;
+  if (!workspaceId) return { kind: 'workspaces' };
+  if (!projectId) return { kind: 'myWork', workspaceId };
+  if (!taskId) return { kind: 'board', workspaceId, projectId };
+  return { kind: 'task', workspaceId, projectId, taskId };
 }

@@ -1,15 +1,15 @@
 import { formatCount } from '@tidelane/domain/formatCount';
-import { noop } from 'es-toolkit';
 import { signOut } from 'firebase/auth';
 import { useServices } from '../../services/AppServices';
-import { endSession } from '../../store/sessionStore';
 import { useSession } from '../../store/useSession';
 import { confirmAction } from '../../ui/confirmAction';
+import { useEndSession } from './useEndSession';
 
 /** Returns the sign-out action, which asks first when changes have not reached the server. */
 export function useSignOut(): () => Promise<void> {
-  const { firebase, device } = useServices();
+  const { firebase } = useServices();
   const session = useSession();
+  const endSession = useEndSession();
 
   return async () => {
     const unsentCount = session.outbox.store.getState().entries.length;
@@ -22,7 +22,6 @@ export function useSignOut(): () => Promise<void> {
       });
       if (!isConfirmed) return;
     }
-    device.googleSignIn.signOut().catch(noop);
-    await endSession(session, () => signOut(firebase.auth));
+    await endSession(() => signOut(firebase.auth));
   };
 }

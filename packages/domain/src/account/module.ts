@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../commands/definitions';
+import { purgeAccountJob } from './purgeAccount';
 
-export const accountModule = { commands: {} } satisfies FeatureModule;
+export const accountModule = { commands: {}, jobs: [purgeAccountJob] } satisfies FeatureModule;

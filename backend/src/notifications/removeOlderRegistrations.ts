@@ -1,0 +1,13 @@
+import { queryTokenRegistrations } from '@tidelane/domain/notifications/notificationQueries';
+import { initial, sortBy } from 'es-toolkit';
+import { runDomainTransaction } from '../firestore/runDomainTransaction';
+
+/** Leaves `token` with the user who registered it last. */
+export function removeOlderRegistrations(token: string): Promise<void> {
+  return runDomainTransaction(transaction => {
+    const registrations = transaction.query(queryTokenRegistrations(token));
+    for (const registration of initial(sortBy(registrations, ['updated_at']))) {
+      transaction.delete('push_tokens', registration);
+    }
+  });
+}

@@ -1,0 +1,76 @@
+import { deriveId } from '@tidelane/domain/commands/deriveId';
+import { decodeSnapshot } from '@tidelane/domain/data/codec';
+import type { Transaction } from '@tidelane/domain/data/Transaction';
+import type { Day, Instant } from '@tidelane/domain/model/base';
+import type { Task } from '@tidelane/domain/model/task';
+import { queryTasksDueIn } from '@tidelane/domain/notifications/notificationQueries';
+import { notifyMembers, type TaskEvent } from '@tidelane/domain/notifications/notifyMembers';
+import { buildQuery } from '../firestore/buildQuery';
+import { runDomainTransaction } from '../firestore/runDomainTransaction';
+import { getReminderRange, isReminderDue } from './reminderTime';
+
+const PAGE_SIZE = 100;
+
+/** Also the key of its notification. `id` is the same for one task and deadline. */
+interface Reminder {
+  id: string;
+  user_id: string;
+  task: Task;
+  dueDate: Day;
+}
+
+/** Sends each reminder that is due at `now` and has not been sent. */
+export async function sendDueReminders(now: Instant): Promise<void> {
+  const query = buildQuery({ ...queryTasksDueIn(getReminderRange(now)), limit: PAGE_SIZE });
+  let page = await query.get();
+  while (!page.empty) {
+    const reminders = page.docs.map(decodeSnapshot<'tasks'>).flatMap(listReminders);
+    await runDomainTransaction(transaction => {
+      const events = filterDueReminders(transaction, reminders, now).map(convertToEvent);
+      notifyMembers(transaction, events, now);
+    });
+    page = await query.startAfter(page.docs.at(-1)).get();
+  }
+}
+
+function listReminders(task: Task): Reminder[] {
+  const { workspace_id, project_id, due_date: dueDate } = task;
+  if (!dueDate) return [];
+  const id = deriveId(task.id, `due_soon/${workspace_id}/${project_id}/${dueDate}`);
+  return task.assignee_ids.map(user_id => ({ id, user_id, task, dueDate }));
+}
+
+function filterDueReminders(
+  transaction: Transaction,
+  reminders: Reminder[],
+  now: Instant,
+): Reminder[] {
+  const notifications = transaction.getMany('notifications', reminders);
+  const unsentReminders = reminders.filter((_, index) => !notifications[index]);
+  const users = transaction.getMany(
+    'users',
+    unsentReminders.map(({ user_id }) => ({ id: user_id })),
+  );
+  const projects = transaction.getMany(
+    'projects',
+    unsentReminders.map(({ task }) => ({ workspace_id: task.workspace_id, id: task.project_id })),
+  );
+  return unsentReminders.filter(({ dueDate }, index) => {
+    const user = users[index];
+    const project = projects[index];
+    if (!user || !project || project.archived || project.deleted) return false;
+    return isReminderDue(dueDate, user.time_zone, now);
+  });
+}
+
+function convertToEvent({ id, user_id, task, dueDate }: Reminder): TaskEvent {
+  return {
+    notificationId: id,
+    type: 'due_soon',
+    workspaceId: task.workspace_id,
+    recipientId: user_id,
+    actorId: null,
+    tasks: [task],
+    details: { due_date: dueDate },
+  };
+}

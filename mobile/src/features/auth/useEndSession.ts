@@ -1,0 +1,22 @@
+import { noop } from 'es-toolkit';
+import { useServices } from '../../services/AppServices';
+import { endSession } from '../../store/sessionStore';
+import { useSession } from '../../store/useSession';
+import { clearPendingLink } from '../links/linkStore';
+import { unregisterDevice } from '../notifications/pushRegistration';
+
+/** Returns the function that removes the user from this device, then runs `endAuthSession`. */
+export function useEndSession(): (endAuthSession: () => Promise<void>) => Promise<void> {
+  const { device, pushGateway } = useServices();
+  const session = useSession();
+
+  return async endAuthSession => {
+    // The gateway needs the user's credentials, so this comes first. Offline, it is not awaited.
+    const unregistration = pushGateway && unregisterDevice(pushGateway);
+    if (session.state.getState().isOnline) await unregistration;
+    clearPendingLink();
+    device.notifications.clearMessages().catch(noop);
+    device.googleSignIn.signOut().catch(noop);
+    await endSession(session, endAuthSession);
+  };
+}

@@ -1,0 +1,16 @@
+import type { Notification } from '@tidelane/domain/model/notification';
+import { queryUnreadNotifications } from '@tidelane/domain/notifications/notificationQueries';
+import { useLiveQuery } from '../../store/useLiveQuery';
+import { useUserId } from '../../store/useSession';
+
+/** One more than the highest count that a badge shows. */
+const UNREAD_LIMIT = 100;
+
+/** Returns the user's newest unread notifications, of all workspaces. */
+export function useUnreadNotifications(): Notification[] {
+  return useLiveQuery({ ...queryUnreadNotifications(useUserId()), limit: UNREAD_LIMIT }).documents;
+}
+
+export function formatUnreadCount(count: number): string {
+  return count < UNREAD_LIMIT ? `${count} unread` : `${UNREAD_LIMIT - 1}+ unread`;
+}
