@@ -3,7 +3,6 @@ import {
   getCard,
   getLaneCell,
   getStripOption,
-  openTask,
   switchView,
 } from '../../test/e2e/support/board';
 import { expect, test } from '../../test/e2e/support/fixtures';
@@ -15,6 +14,7 @@ import {
   getVisibleText,
   openBoard,
 } from '../../test/e2e/support/navigation';
+import { chooseTaskAction, openTask } from '../../test/e2e/support/taskDetail';
 import { createDemoWorkspace } from '../data/demo/createDemoWorkspace';
 import { createTestWorkspace } from '../data/testWorkspace';
 import { captureScreen } from './captureScreen';
@@ -54,6 +54,8 @@ test('Board and People lanes', async ({ page }) => {
   await switchView(page, 'Board');
   await openTask(page, CARD_TITLE);
   await captureScreen(page, 'board-open-task');
+  await chooseTaskAction(page, 'Move to…');
+  await captureScreen(page, 'move-to');
 });
 
 test('column settings', async ({ page }) => {

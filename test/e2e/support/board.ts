@@ -47,10 +47,6 @@ export async function expectCardTitles(
   await expect.poll(() => listCardTitles(column)).toEqual(titles);
 }
 
-export async function openTask(page: Page, title: string): Promise<void> {
-  await getCard(page, title).click();
-}
-
 export async function switchView(
   page: Page,
   name: 'Board' | 'People' | 'Calendar' | 'Timeline',
@@ -88,6 +84,8 @@ export async function liftItem(
   item: Locator,
   pointerType?: PointerType,
 ): Promise<PressedPointer> {
+  // A trial waits until the item is at rest and no closing sheet covers it.
+  await item.click({ trial: true });
   const pointer = await longPress(page, item, { pointerType });
   await getLiftedItem(page).waitFor({ state: 'attached' });
   return pointer;

@@ -60,8 +60,10 @@ export function ColumnsView({
                 totalCount={board.allTasksByColumn.get(column.id)?.length ?? 0}
                 isFiltered={board.tasksByColumn !== board.allTasksByColumn}
                 isCollapsed={board.collapsedIds.includes(column.id)}
-                isListMounted={
-                  scroll.isNearViewport(span) || cardDrag.lift?.item.column_id === column.id
+                visibility={
+                  cardDrag.lift?.item.column_id === column.id
+                    ? 'visible'
+                    : scroll.getVisibility(span)
                 }
                 isReadOnly={isReadOnly}
                 renderCard={renderCard}

@@ -14,7 +14,7 @@ import type { IndexedSpan } from './slots';
 const OVERSCAN_ROW_COUNT = 10;
 
 const STATIC_LIST_PROPS = {
-  drawDistance: 250,
+  drawDistance: 160,
   showsVerticalScrollIndicator: false,
   // Otherwise a row that is inserted at the top lands above the viewport.
   maintainVisibleContentPosition: { disabled: true },

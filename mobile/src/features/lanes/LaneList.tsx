@@ -25,12 +25,13 @@ export function LaneList({
   bottomInset,
 }: LaneListProps): ReactElement {
   const { columns, lanes, layout } = board;
-  const { scrollOffset, isNearViewport } = scroll;
+  const { scrollOffset, getVisibility } = scroll;
   const rows = useMemo(() => listLaneRows(lanes), [lanes]);
   const rowMemory = useRowMemory(`board/${projectId}/firstLaneRow`, geometry.listRef);
   const contentStyle = useMemo(() => ({ paddingBottom: bottomInset }), [bottomInset]);
-  const startIndex = layout.spans.findIndex(isNearViewport);
-  const endIndex = startIndex + layout.spans.filter(isNearViewport).length;
+  const mountedSpans = layout.spans.filter(span => getVisibility(span) !== 'far');
+  const startIndex = mountedSpans[0]?.index ?? 0;
+  const endIndex = startIndex + mountedSpans.length;
 
   const renderRow = useCallback(
     ({ item: { lane, cardIndex } }: { item: LaneRow }) =>

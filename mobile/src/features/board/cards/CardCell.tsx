@@ -22,17 +22,16 @@ interface CardCellProps extends Pick<ViewProps, 'onLayout' | 'children'> {
 }
 
 /**
- * A row of a column's list. It stays at the `top` where it first showed its card and reaches any
- * later position by a transform. Parting for the slot, the drop and other people's moves therefore
- * share one spring, and no frame mixes a new layout with an old shift.
+ * A row of a column's list. Its card changes position by a transform, never by `top`. Parting for
+ * the slot, the drop and other people's moves therefore share one spring, and no frame mixes a new
+ * layout with an old shift.
  */
 export function CardCell({ index, style, children, ...viewProps }: CardCellProps): ReactElement {
   const { tasks, addedIds, lifted, slotIndex } = useCardList();
   const { lift } = useCardDrag().drag;
   const taskId = tasks[index]?.id ?? '';
   const isLifted = taskId === lift?.item.id;
-  const anchorTop = useAnchorTop(taskId, index, style.top);
-  const layoutOffset = style.top - anchorTop;
+  const moveOffset = useMoveOffset(taskId, index, style.top);
   // An idle row leaves its index out of the worklet, so recycling it does not restart the worklet.
   const dragIndex = lifted.size > 0 ? index : 0;
   const opacity = useSharedValue(1);
@@ -44,7 +43,7 @@ export function CardCell({ index, style, children, ...viewProps }: CardCellProps
   }, [addedIds, opacity, taskId]);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const offset = layoutOffset + getItemShift(dragIndex, lifted, slotIndex.get());
+    const offset = moveOffset + getItemShift(dragIndex, lifted, slotIndex.get());
     return {
       opacity: opacity.get(),
       transform: [{ translateY: isLifted ? offset : withSpring(offset, DRAG_SPRING) }],
@@ -52,7 +51,7 @@ export function CardCell({ index, style, children, ...viewProps }: CardCellProps
   });
 
   return (
-    <Animated.View {...viewProps} style={[style, { top: anchorTop }, animatedStyle]}>
+    <Animated.View {...viewProps} style={[style, { top: style.top - moveOffset }, animatedStyle]}>
       <View
         collapsable={false}
         style={[styles.content, isLifted && (lift.isReleased ? styles.settling : styles.hidden)]}
@@ -63,12 +62,23 @@ export function CardCell({ index, style, children, ...viewProps }: CardCellProps
   );
 }
 
-/** Returns `top` as it was while the row showed task `taskId` at its first index. */
-function useAnchorTop(taskId: string, index: number, top: number): number {
-  const [anchor, setAnchor] = useState({ taskId, index, top });
-  const isRemeasured = anchor.index === index && anchor.top !== top;
-  if (anchor.taskId !== taskId || isRemeasured) setAnchor({ taskId, index, top });
-  return anchor.top;
+/**
+ * Returns the total distance by which the row's cards have moved. The changes of `top` that come
+ * from recycling or measuring the row are left out, so they do not animate.
+ */
+function useMoveOffset(taskId: string, index: number, top: number): number {
+  const [last, setLast] = useState({ taskId, index, top, hasMoved: false, offset: 0 });
+  if (last.taskId !== taskId || last.index !== index || last.top !== top) {
+    const hasMoved = last.taskId === taskId && (last.hasMoved || last.index !== index);
+    setLast({
+      taskId,
+      index,
+      top,
+      hasMoved,
+      offset: last.offset + (hasMoved ? top - last.top : 0),
+    });
+  }
+  return last.offset;
 }
 
 const styles = StyleSheet.create({

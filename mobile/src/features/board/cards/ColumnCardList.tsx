@@ -35,9 +35,10 @@ export function ColumnCardList({
   const geometry = useListGeometry<Task>();
   const { listRef } = geometry;
   const cardSlot = useCardSlot(columnId, tasks, geometry);
-  const addedIds = useAddedIds(tasks);
+  const { drag, stripClearance } = useCardDrag();
+  const addedIds = useAddedIds(tasks, drag.lift?.item.id);
   const rowMemory = useRowMemory(`column/${columnId}/firstRow`, listRef);
-  const paddingBottom = Math.max(useCardDrag().stripClearance, coveredHeight) + CARD_GAP;
+  const paddingBottom = Math.max(stripClearance, coveredHeight) + CARD_GAP;
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
   const listState = useMemo(() => ({ ...cardSlot, tasks, addedIds }), [cardSlot, tasks, addedIds]);
 

@@ -1,12 +1,13 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { Column } from '@tidelane/domain/model/column';
 import type { Task } from '@tidelane/domain/model/task';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { shallow } from 'zustand/shallow';
 import type { LiftItem } from '../../drag/useDrag';
 import { CardComposer } from '../../quickAdd/CardComposer';
 import { ColumnCardList } from '../cards/ColumnCardList';
+import type { ColumnVisibility } from '../layout/useColumnScroll';
 import { CollapsedColumn } from './CollapsedColumn';
 import { describeColumnCount } from './describeColumnCount';
 import { ColumnHeader } from './ColumnHeader';
@@ -20,8 +21,7 @@ interface BoardColumnProps {
   totalCount: number;
   isFiltered: boolean;
   isCollapsed: boolean;
-  /** False for a column that is far outside the viewport. */
-  isListMounted: boolean;
+  visibility: ColumnVisibility;
   isReadOnly: boolean;
   renderCard: ListRenderItem<Task>;
   onLift: LiftItem<Column> | undefined;
@@ -30,7 +30,8 @@ interface BoardColumnProps {
 
 /** One column: its header, its cards and the sheet that adds to them. */
 export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): ReactElement {
-  const { column, tasks, totalCount, isFiltered, isReadOnly } = props;
+  const { column, tasks, totalCount, isFiltered, isReadOnly, visibility } = props;
+  const deferredTasks = useDeferredValue(tasks);
   const [isComposing, setIsComposing] = useState(false);
   const [createdTaskId, setCreatedTaskId] = useState<string | null>(null);
   const coveredHeight = useKeyboardState(keyboard =>
@@ -55,10 +56,10 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
         onAddCard={isReadOnly ? undefined : () => setIsComposing(true)}
         onCollapse={toggleCollapsed}
       />
-      {props.isListMounted && (
+      {visibility !== 'far' && (
         <ColumnCardList
           columnId={column.id}
-          tasks={tasks}
+          tasks={visibility === 'visible' ? tasks : deferredTasks}
           emptyText={getEmptyText(totalCount, isReadOnly)}
           coveredHeight={coveredHeight}
           revealedTaskId={createdTaskId}

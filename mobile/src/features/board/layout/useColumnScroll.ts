@@ -20,12 +20,14 @@ const OVERSCAN_WIDTH = 700;
 /** The columns outside the viewport wait for the screen's transition to end. */
 const OVERSCAN_DELAY_MS = 350;
 
+/** A `near` column keeps its cards mounted outside the viewport, and a `far` one does not. */
+export type ColumnVisibility = 'visible' | 'near' | 'far';
+
 export interface ColumnScroll {
   scrollRef: AnimatedRef<ScrollView>;
   scrollOffset: SharedValue<number>;
   scrollViewProps: ScrollViewProps;
-  /** Whether the column at `span` should have its cards mounted. */
-  isNearViewport(span: Span): boolean;
+  getVisibility(span: Span): ColumnVisibility;
   /** A worklet that scrolls `span` into view. Returns where in the viewport it will start. */
   revealSpan(span: Span): number;
 }
@@ -44,12 +46,12 @@ export function useColumnScroll(savedName: string, layout: ColumnLayout): Column
   const overscanWidth = useOverscanWidth();
   useBackSwipe(viewportStart <= 0);
 
-  const isNearViewport = useCallback(
-    ({ start, size }: Span) =>
-      start + size > viewportStart - overscanWidth &&
-      start < viewportStart + OFFSET_STEP + viewportWidth + overscanWidth,
-    [overscanWidth, viewportStart, viewportWidth],
-  );
+  function getVisibility({ start, size }: Span): ColumnVisibility {
+    const viewportEnd = viewportStart + OFFSET_STEP + viewportWidth;
+    const distance = Math.max(viewportStart - (start + size), start - viewportEnd);
+    if (distance < 0) return 'visible';
+    return distance < overscanWidth ? 'near' : 'far';
+  }
 
   const revealSpan = useCallback(
     (span: Span) => {
@@ -81,7 +83,7 @@ export function useColumnScroll(savedName: string, layout: ColumnLayout): Column
     },
   };
 
-  return { scrollRef, scrollOffset, scrollViewProps, isNearViewport, revealSpan };
+  return { scrollRef, scrollOffset, scrollViewProps, getVisibility, revealSpan };
 }
 
 function roundToStep(offset: number): number {
