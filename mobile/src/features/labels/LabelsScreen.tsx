@@ -1,7 +1,9 @@
 import { LABEL_KINDS } from '@tidelane/domain/labels/labelKinds';
 import type { Label, LabelCollection } from '@tidelane/domain/model/label';
+import { sizes } from '@tidelane/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../store/routes';
 import { usePermission, useWorkspaceStatus } from '../../store/useWorkspace';
 import { Screen } from '../../ui/Screen';
@@ -37,6 +39,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
             options={COLLECTION_OPTIONS}
             value={collection}
             onChange={setCollection}
+            style={styles.tabs}
           />
         </ScreenHeader>
       }
@@ -57,3 +60,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
+});

@@ -1,6 +1,6 @@
 import { findDateError } from '@tidelane/domain/tasks/taskFields';
 import { spacing } from '@tidelane/theme';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDayFormat } from '../../store/useDayFormat';
 import { Pill } from '../../ui/Pill';
@@ -14,6 +14,8 @@ interface DateButtonProps extends TaskSectionProps {
   field: 'start_date' | 'due_date';
   label: string;
   isLate?: boolean;
+  /** After the date, inside its touch target. */
+  trailing?: ReactNode;
 }
 
 /** Shows one of a task's dates, and opens the sheet that changes it. */
@@ -23,6 +25,7 @@ export function DateButton({
   field,
   label,
   isLate = false,
+  trailing,
 }: DateButtonProps): ReactElement {
   const { saveChanges } = useTaskEditor(task);
   const { formatRelativeDay } = useDayFormat();
@@ -36,6 +39,7 @@ export function DateButton({
     <>
       <Text color={isLate ? 'danger' : textColor}>{text}</Text>
       {isLate && <Pill tone="danger" label="Overdue" />}
+      {trailing}
     </>
   );
   if (isReadOnly) {

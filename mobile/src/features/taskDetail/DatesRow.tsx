@@ -17,8 +17,12 @@ export function DatesRow(props: TaskSectionProps): ReactElement {
   return (
     <FieldRow icon={isLate ? CalendarX : Calendar} label="Dates">
       <View style={styles.dates}>
-        <DateButton {...props} field="start_date" label="Start" />
-        <Icon icon={ArrowRight} size="xs" color="muted" />
+        <DateButton
+          {...props}
+          field="start_date"
+          label="Start"
+          trailing={<Icon icon={ArrowRight} size="xs" color="muted" />}
+        />
         <DateButton {...props} field="due_date" label="Deadline" isLate={isLate} />
       </View>
     </FieldRow>

@@ -66,5 +66,5 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   pillsBesideButton: { paddingRight: spacing.xl },
   label: { maxWidth: '48%' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
 }));

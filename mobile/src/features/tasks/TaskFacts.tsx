@@ -65,6 +65,7 @@ export function TaskFacts({ task, isProjectShown }: TaskFactsProps): ReactElemen
 const styles = StyleSheet.create({
   facts: {
     flex: 1,
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
