@@ -1,14 +1,15 @@
 import type { Page } from '@playwright/test';
 import { addDays, getLocalDay } from '@tidelane/domain/days';
 import { range } from 'es-toolkit';
+import { getCard } from '../../test/e2e/support/board';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import {
   getButton,
   getButtonByPrefix,
   getField,
-  getVisibleText,
   goBack,
   openFromMore,
+  openProject,
   openTab,
   openWorkspace,
   signIn,
@@ -56,6 +57,11 @@ test('My work and Team', async ({ page }) => {
   await captureScreen(page, 'team-workload-cell');
   await selectSegment(page, 'Weeks');
   await captureScreen(page, 'team-workload-weeks');
+
+  await openTab(page, 'Projects');
+  await openProject(page, 'Spring launch');
+  await getButton(getCard(page, 'Get budget sign-off for paid ads'), 'Change assignees').click();
+  await captureScreen(page, 'assignee-picker');
 });
 
 test('Members', async ({ page }) => {
@@ -119,13 +125,13 @@ test('a viewer offline in a large team with long text', async ({ page, context }
   await captureScreen(page, 'my-work-viewer');
   await context.setOffline(true);
   await getButton(page, 'See the team').click();
-  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
+  await expect(getButtonByPrefix(page, 'Offline')).toBeVisible();
   await captureScreen(page, 'team-long-text');
   await getButtonByPrefix(page, LONG_NAME).click();
   await captureScreen(page, 'team-person-viewer');
   await goBack(page);
   await selectSegment(page, 'Workload');
-  await page.mouse.wheel(0, 190);
+  await page.mouse.wheel(0, 400);
   await captureScreen(page, 'team-workload-scrolled');
   await openFromMore(page, 'Members');
   await captureScreen(page, 'members-viewer');

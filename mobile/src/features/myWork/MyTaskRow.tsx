@@ -1,11 +1,15 @@
+import type { Column } from '@tidelane/domain/model/column';
 import type { Task } from '@tidelane/domain/model/task';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { selectProjectColumns } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
 import { Checkbox } from '../../ui/Checkbox';
 import { useBulkActions } from '../selection/useBulkActions';
 import { TaskRow } from '../team/TaskRow';
 import { TaskTimerButton } from '../time/TaskTimerButton';
+
+/** Shows the tick before the row leaves, and keeps a double tap from completing the next row. */
+const COMPLETION_DELAY_MS = 350;
 
 interface MyTaskRowProps {
   task: Task;
@@ -24,6 +28,18 @@ export const MyTaskRow = memo(function MyTaskRow({ task, caption }: MyTaskRowPro
   const doneColumn = useDocuments(tables =>
     selectProjectColumns(tables, task.project_id).find(column => column.is_done),
   );
+  // An id and not a flag, because the list recycles this row for other tasks.
+  const [checkedTaskId, setCheckedTaskId] = useState<string>();
+  const isChecked = checkedTaskId === task.id;
+
+  function completeTask(column: Column): void {
+    setCheckedTaskId(task.id);
+    setTimeout(() => {
+      moveTasks([task], column);
+      setCheckedTaskId(undefined);
+    }, COMPLETION_DELAY_MS);
+  }
+
   return (
     <TaskRow
       task={task}
@@ -34,8 +50,9 @@ export const MyTaskRow = memo(function MyTaskRow({ task, caption }: MyTaskRowPro
             label={`Complete ${task.title}`}
             isLabelHidden
             shape="circle"
-            isChecked={false}
-            onChange={() => moveTasks([task], doneColumn)}
+            isChecked={isChecked}
+            disabled={isChecked}
+            onChange={() => completeTask(doneColumn)}
           />
         )
       }

@@ -19,7 +19,7 @@ export function NoAssignedTasks(): ReactElement {
       <EmptyState
         icon={Eye}
         title="Viewers have no tasks of their own"
-        message="You can follow what everyone else is working on."
+        message="You can follow everyone else's work."
         action={{ label: 'See the team', onPress: () => navigate('Tabs', { screen: 'Team' }) }}
       />
     );

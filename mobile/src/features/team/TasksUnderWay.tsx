@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { selectUserRunningEntry } from '../time/timerSelectors';
 import type { Assignee } from './useTeam';
 
-const MAX_SHOWN_COUNT = 3;
+const MAX_SHOWN_COUNT = 2;
 
 interface TasksUnderWayProps {
   assignee: Assignee;
