@@ -4,6 +4,7 @@ import { App } from '../../mobile/src/App';
 import { createFirebaseClient } from '../../mobile/src/services/createFirebaseClient';
 import { dragActivityStore } from '../../mobile/src/store/dragActivityStore';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../connectEmulators';
+import { createFakePushGateway } from '../createFakePushGateway';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { browserDeviceServices } from './device/browserDeviceServices';
 import { browserFileStore } from './device/browserFileStore';
@@ -21,6 +22,7 @@ connectEmulators(firebase, {
   firestorePort: ports.firestore,
   functionsPort: ports.functions,
 });
+const pushGateway = createFakePushGateway(firebase, 'web');
 
 function preventScrollDuringDrag(event: Event): void {
   if (event.cancelable && dragActivityStore.getState().isDragging) event.preventDefault();
@@ -41,5 +43,10 @@ installMailbox(firebase.auth);
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');
 createRoot(rootElement).render(
-  <App firebase={firebase} device={browserDeviceServices} fileStore={browserFileStore} />,
+  <App
+    firebase={firebase}
+    device={browserDeviceServices}
+    pushGateway={pushGateway}
+    fileStore={browserFileStore}
+  />,
 );

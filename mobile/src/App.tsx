@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
+import { openLink } from './features/links/linkStore';
 import { CrashBoundary } from './features/shell/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppServicesContext, type AppServices } from './services/AppServices';
@@ -13,6 +14,7 @@ export function App(services: AppServices): ReactElement {
   const scheme = useActiveScheme();
   const preference = useThemeStore(state => state.preference);
   useEffect(() => services.device.setColorScheme(preference), [services.device, preference]);
+  useEffect(() => services.device.onOpenUrl(openLink), [services.device]);
   useEffect(() => followToday(), []);
   return (
     <AppServicesContext value={services}>

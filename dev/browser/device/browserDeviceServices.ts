@@ -8,6 +8,7 @@ import { browserGoogleSignIn } from './browserGoogleSignIn';
 import { browserNotifications } from './browserNotifications';
 import { browserSharing } from './browserSharing';
 import { getBrowserRegion } from './getBrowserRegion';
+import { listenForHashUrls } from './listenForHashUrls';
 
 /** Stand-ins for the native libraries that cannot run in a browser. */
 export const browserDeviceServices: DeviceServices = {
@@ -23,5 +24,6 @@ export const browserDeviceServices: DeviceServices = {
   setColorScheme(scheme) {
     document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
   },
+  onOpenUrl: listenForHashUrls,
   hideSplashScreen: noop,
 };

@@ -13,6 +13,7 @@ import { playHaptic } from './playHaptic';
 import { readBytes, readDataUrl } from './readFile';
 import { sharing } from './sharing';
 import { SheetTextInput } from './SheetTextInput';
+import { listenForUrls } from './listenForUrls';
 
 /** Assembles the native adapters. An entry module calls it once, while it loads. */
 export function createDeviceServices(googleSignIn: GoogleSignIn): DeviceServices {
@@ -28,6 +29,7 @@ export function createDeviceServices(googleSignIn: GoogleSignIn): DeviceServices
     playHaptic,
     setColorScheme: scheme =>
       Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    onOpenUrl: listenForUrls,
     hideSplashScreen,
   };
 }

@@ -46,5 +46,7 @@ export interface DeviceServices {
   playHaptic(kind: HapticKind): void;
   /** Applies the theme preference to system UI, such as the keyboard and the date picker. */
   setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
+  /** Reports the URL that launched the app, then each later one. Returns the unsubscribe function. */
+  onOpenUrl(handler: (url: string) => void): () => void;
   hideSplashScreen(): void;
 }

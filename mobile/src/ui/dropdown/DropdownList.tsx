@@ -47,6 +47,7 @@ export function DropdownList<Value>({
 
   return (
     <Dropdown
+      activeColor="transparent"
       ref={dropdownRef}
       data={items}
       labelField="label"
