@@ -117,14 +117,13 @@ test('a workspace with no other member is deleted, and the keys of its files are
   const workspace = await createTestWorkspace();
   const [task] = await workspace.addTasks([{ title: 'Brief' }]);
   const file = { file_name: 'brief.txt', mime: 'text/plain', size_bytes: 1 };
-  const { storage_key } = await workspace.seed(context =>
-    insertAttachment(context, task!, randomUUID(), file),
-  );
+  const attachmentId = randomUUID();
+  await workspace.seed(context => insertAttachment(context, task!, attachmentId, file));
 
   const result = await workspace.admin.callFunction(DELETE_ACCOUNT_CALLABLE, {});
   await waitForCleanup(workspace.admin);
 
-  expect(result).toEqual({ removed_storage_keys: [storage_key] });
+  expect(result).toEqual({ removed_storage_keys: [`${workspace.id}/${task!.id}/${attachmentId}`] });
   expect(await workspace.fetchAll('tasks')).toEqual([]);
 });
 
