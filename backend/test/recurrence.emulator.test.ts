@@ -44,6 +44,15 @@ function addSubtask(task: Task) {
   return workspace.admin.execute(workspace.id, 'subtask.create', payload);
 }
 
+async function markColumnDone(columnName: string) {
+  await workspace.admin.execute(workspace.id, 'column.update', {
+    project_id: workspace.project.id,
+    column_id: workspace.project.getColumnId(columnName),
+    is_done: true,
+  });
+  await workspace.waitForJobs();
+}
+
 async function fetchNextTasks(task: Task) {
   const tasks = await workspace.fetchAll('tasks');
   return tasks.filter(({ source_task_id, deleted }) => source_task_id === task.id && !deleted);
@@ -138,6 +147,20 @@ describe('completing a repeating task', () => {
     expect(new Set(nextTasks.map(task => task.position)).size).toBe(40);
   });
 
+  test('by marking its column as done creates the next in the remaining open column', async () => {
+    const task = await addMonthlyTask();
+    await markColumnDone('To Do');
+    const expected = { column_id: workspace.project.getColumnId('In Progress') };
+    expect(await fetchNextTasks(task)).toMatchObject([expected]);
+  });
+
+  test('on a board with only done columns succeeds without a next task', async () => {
+    await addMonthlyTask();
+    await markColumnDone('In Progress');
+    await markColumnDone('To Do');
+    expect(await workspace.fetchAll('tasks')).toMatchObject([{ completed_at: expect.any(Number) }]);
+  });
+
   test('on two offline devices makes the one next task that both showed', async () => {
     const task = await addMonthlyTask();
     const accounts = [workspace.admin, await workspace.addMember('member')];
@@ -189,6 +212,12 @@ describe('reopening a completed repeating task', () => {
         ...getTaskReference(task),
         comment_id: randomUUID(),
         body: 'Started',
+      }),
+    timed: task =>
+      workspace.admin.execute(workspace.id, 'timer.start', {
+        ...getTaskReference(task),
+        entry_id: randomUUID(),
+        utc_offset_min: 0,
       }),
     async ticked(task) {
       const subtask = (await workspace.fetchAll('subtasks')).find(

@@ -3,7 +3,7 @@ import { getLocalDay, getWeekRange } from '@tidelane/domain/days';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
 import { expectCardTitles, openCardComposer } from './support/board';
 import { expect, test } from './support/fixtures';
-import { getButton, getButtonByPrefix, getField, openBoard } from './support/navigation';
+import { getButton, getField, openBoard } from './support/navigation';
 
 const SATURDAY = 6;
 
@@ -16,13 +16,21 @@ async function openComposer(page: Page) {
   return { workspace, sam, label, field: getField(page, 'Card title') };
 }
 
+function getChips(page: Page) {
+  return page.getByRole('group', { name: 'Card details' }).getByRole('button');
+}
+
 test.describe('one-line entry', { tag: '@dates' }, () => {
   test('sets the deadline, assignee, label and priority, and stays open', async ({ page }) => {
     const { workspace, sam, label, field } = await openComposer(page);
 
     await field.fill('Send proposal friday @sam #design !high');
-    const chips = page.getByRole('group', { name: 'Card details' }).getByRole('button');
-    await expect(chips).toHaveText([/^(Today|Tomorrow|\d+ \w+)/, /Sam Lee/, 'Design', 'High']);
+    await expect(getChips(page)).toHaveText([
+      /^(Today|Tomorrow|\d+ \w+)/,
+      /Sam Lee/,
+      'Design',
+      'High',
+    ]);
     await field.press('Enter');
 
     await expect(field).toHaveValue('');
@@ -43,7 +51,7 @@ test.describe('one-line entry', { tag: '@dates' }, () => {
     await field.fill('Plan Black Friday ');
     await page.keyboard.type('@s');
     await getButton(page.getByRole('group', { name: 'Suggestions' }), 'Sam Lee').click();
-    await getButtonByPrefix(page, 'Remove Fri').click();
+    await getChips(page).first().click();
     await getButton(page, 'Add card').click();
 
     const expected = { title: 'Plan Black Friday', due_date: null, assignee_ids: [sam.id] };

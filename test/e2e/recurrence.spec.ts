@@ -1,40 +1,46 @@
 import type { Page } from '@playwright/test';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
-import { getCard, getCards, getColumn } from './support/board';
+import { getCards, getColumn } from './support/board';
 import { expect, test } from './support/fixtures';
 import { chooseMenuItem, getButton, openBoard } from './support/navigation';
 import { closeTask, getFieldRow } from './support/taskDetail';
 
-const TITLE = 'Send invoices';
+function getOpenCards(page: Page) {
+  return getCards(getColumn(page, 'To Do'));
+}
 
-async function completeOpenTask(page: Page) {
+async function completeShownTask(page: Page) {
   await getButton(page, 'To Do').click();
   await chooseMenuItem(page, 'Done');
 }
 
-test.describe('repeating tasks', { tag: '@dates' }, () => {
-  test('monthly from 31 January gives 28 February, then 31 March, which Undo takes away', async ({
-    page,
-  }) => {
+test.describe('a task that repeats monthly from 31 January', { tag: '@dates' }, () => {
+  test.beforeEach(async ({ page }) => {
     const workspace = await createTestWorkspace();
-    await workspace.addTasks([{ title: TITLE, due_date: '2027-01-31' }]);
+    await workspace.addTasks([{ title: 'Send invoices', due_date: '2026-01-31' }]);
     await openBoard(page, workspace);
-    const openCard = getCard(getColumn(page, 'To Do'), TITLE);
-
-    await openCard.click();
+    await getOpenCards(page).click();
     await getFieldRow(page, 'Repeat').click();
     await chooseMenuItem(page, 'Monthly');
     await expect(getFieldRow(page, 'Repeat')).toContainText('Monthly on the 31st');
-    await completeOpenTask(page);
-    await closeTask(page);
-    await expect(openCard).toContainText('28 Feb');
+  });
 
-    await openCard.click();
-    await completeOpenTask(page);
+  test('gives the last day of February, then 31 March', async ({ page }) => {
+    await completeShownTask(page);
     await closeTask(page);
-    await expect(openCard).toContainText('31 Mar');
+    await expect(getOpenCards(page)).toHaveText([/28 Feb/]);
 
+    await getOpenCards(page).click();
+    await completeShownTask(page);
+    await closeTask(page);
+    await expect(getOpenCards(page)).toHaveText([/31 Mar/]);
+  });
+
+  test('loses its untouched next task on Undo', async ({ page }) => {
+    await completeShownTask(page);
     await getButton(page, 'Undo').click();
-    await expect(getCards(getColumn(page, 'To Do'))).toHaveText([/28 Feb/]);
+    await closeTask(page);
+
+    await expect(getOpenCards(page)).toHaveText([/31 Jan/]);
   });
 });

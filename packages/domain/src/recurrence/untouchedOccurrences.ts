@@ -40,7 +40,9 @@ export function deleteUntouchedOccurrences(context: WriteContext): void {
 }
 
 function findUntouchedTasks({ transaction }: WriteContext, keys: DocumentKey[]): Task[] {
-  return compact(transaction.getMany('tasks', keys)).filter(task => task.is_untouched);
+  return compact(transaction.getMany('tasks', keys)).filter(
+    task => task.is_untouched && !task.deleted,
+  );
 }
 
 function createTaskKey({ workspace_id, project_id }: ProjectDocument, id: string): DocumentKey {
