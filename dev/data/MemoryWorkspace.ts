@@ -16,7 +16,7 @@ import type { TaskReference } from '@tidelane/domain/tasks/requireTask';
 import { insertWorkspace } from '@tidelane/domain/workspaces/insertWorkspace';
 import { requireWorkspace } from '@tidelane/domain/workspaces/requireWorkspace';
 
-export const ADMIN_ID = 'ana';
+const ADMIN_ID = 'ana';
 
 type Database = Map<Collection, Map<string, object>>;
 

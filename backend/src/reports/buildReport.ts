@@ -9,7 +9,6 @@ import { REPORT_TASK_FIELDS, type ReportTask } from '@tidelane/domain/reports/re
 import type { Report, ReportRequest } from '@tidelane/domain/reports/reportProtocol';
 import { queryCompletedTasks, queryOverdueTasks } from '@tidelane/domain/reports/reportQueries';
 import { queryTimeTotals } from '@tidelane/domain/time/timeQueries';
-import { uniqBy } from 'es-toolkit';
 import { buildQuery } from '../firestore/buildQuery';
 import { fetchDocument, fetchDocuments } from '../firestore/fetchDocuments';
 
@@ -21,28 +20,20 @@ export async function buildReport(request: ReportRequest, account: Account): Pro
     throw new Refusal('forbidden', 'You are not a member of this workspace');
   }
 
-  const periods = [request.period, request.previous_period];
-  const taskQueries = [
-    ...periods.map(period => queryCompletedTasks(workspace_id, period)),
-    queryOverdueTasks(workspace_id, today),
-  ];
-  const [projects, totals, tasks] = await Promise.all([
+  const { from, starts_at } = request.previous_period;
+  const bothPeriods = { ...request.period, from, starts_at };
+  const [projects, totals, completedTasks, overdueTasks] = await Promise.all([
     fetchDocuments(queryProjects(workspace_id)),
-    mergeResults(periods.map(period => fetchDocuments(queryTimeTotals(workspace_id, period)))),
-    mergeResults(taskQueries.map(fetchReportTasks)),
+    fetchDocuments(queryTimeTotals(workspace_id, bothPeriods)),
+    fetchReportTasks(queryCompletedTasks(workspace_id, bothPeriods)),
+    fetchReportTasks(queryOverdueTasks(workspace_id, today)),
   ]);
-  return computeReport(request, { projects, totals, tasks });
+  return computeReport(request, { projects, totals, tasks: [...completedTasks, ...overdueTasks] });
 }
 
-async function fetchReportTasks(query: Query<'tasks'>): Promise<(ReportTask & { id: string })[]> {
+async function fetchReportTasks(query: Query<'tasks'>): Promise<ReportTask[]> {
   const { docs } = await buildQuery(query)
     .select(...REPORT_TASK_FIELDS)
     .get();
   return docs.map(snapshot => decodeSnapshot<'tasks'>(snapshot));
-}
-
-async function mergeResults<Document extends { id: string }>(
-  results: Promise<Document[]>[],
-): Promise<Document[]> {
-  return uniqBy((await Promise.all(results)).flat(), document => document.id);
 }

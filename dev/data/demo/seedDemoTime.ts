@@ -58,7 +58,7 @@ export async function seedDemoTime({ workspace, people, getTask }: DemoWorkspace
     workspace,
     people.tomo,
     getTask('Product photo retouching'),
-    now - 42 * MINUTE_MS,
+    now - 18 * MINUTE_MS,
   );
   await addRunningTimer(workspace, people.jo, getTask('Migrate the blog'), now - 75 * MINUTE_MS);
 }

@@ -13,7 +13,7 @@ import { EMPTY_REPORT_FILTER, ReportScope } from './reportFilter';
 const MAX_TASKS_PER_SECTION = 20;
 
 /** The lists may hold the whole workspace. The summary takes only the client's part. */
-export interface ClientSummaryInput {
+interface ClientSummaryInput {
   clientName: string;
   period: Period;
   projects: readonly Project[];

@@ -7,7 +7,7 @@ import { NO_CLIENT, ReportScope, type ReportTask } from './reportFilter';
 import type { Report, ReportRequest } from './reportProtocol';
 
 /** Each list may hold more than the request selects. */
-export interface ReportData {
+interface ReportData {
   projects: Project[];
   totals: TimeTotal[];
   tasks: ReportTask[];

@@ -24,7 +24,7 @@ const HEADER = [
   'Needs review',
 ];
 
-export interface EntryLookups {
+interface EntryLookups {
   getUserName(userId: string): string;
   getProject(projectId: string): Project | undefined;
   getTaskTitle(taskId: string): string;

@@ -36,7 +36,7 @@ export const periodSchema = reportRangeSchema
 
 export type Period = z.infer<typeof periodSchema>;
 
-export interface RangePreset {
+interface RangePreset {
   label: string;
   range: DayRange;
 }

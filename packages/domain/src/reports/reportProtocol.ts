@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { DayRange } from '../days';
+import { countDaysBetween, type DayRange } from '../days';
 import type { Day } from '../model/base';
 import type { LoggedTime } from '../model/timeEntry';
 import { daySchema, idSchema } from '../schemas';
@@ -9,14 +9,16 @@ import { reportFilterSchema, type ReportFilter } from './reportFilter';
 
 export const REPORT_CALLABLE = 'getReport';
 
-export const reportRequestSchema = z.strictObject({
-  workspace_id: idSchema,
-  period: periodSchema,
-  previous_period: periodSchema,
-  /** In the reader's time zone. It decides which tasks are overdue. */
-  today: daySchema,
-  filter: reportFilterSchema,
-});
+export const reportRequestSchema = z
+  .strictObject({
+    workspace_id: idSchema,
+    period: periodSchema,
+    previous_period: periodSchema,
+    /** In the reader's time zone. It decides which tasks are overdue. */
+    today: daySchema,
+    filter: reportFilterSchema,
+  })
+  .refine(({ period, previous_period }) => countDaysBetween(previous_period.to, period.from) === 1);
 
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 

@@ -2,7 +2,7 @@ import type { NewDocument } from '../data/Transaction';
 import type { TaskScope } from '../tasks/taskScope';
 import { createInterval, type EntryFields } from './entryRules';
 
-export interface ManualEntryFields extends TaskScope, EntryFields {
+interface ManualEntryFields extends TaskScope, EntryFields {
   id: string;
   user_id: string;
 }

@@ -6,7 +6,7 @@ import type { LoggedTime, TimeEntry, TimeTotal } from '../model/timeEntry';
 export const NO_TIME: LoggedTime = { total_sec: 0, billable_sec: 0 };
 
 /** One user's time in one project on one day. */
-export interface DailyTime extends LoggedTime {
+interface DailyTime extends LoggedTime {
   user_id: string;
   project_id: string;
   day: Day;

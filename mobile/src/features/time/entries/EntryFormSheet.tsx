@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, type ButtonAction } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/confirmAction';
+import { confirmDiscard } from '../../../ui/confirmDiscard';
 import { FormDateField } from '../../../ui/FormDateField';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Sheet } from '../../../ui/Sheet';
@@ -55,15 +55,7 @@ export function EntryFormSheet({
   );
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await confirmAction({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
