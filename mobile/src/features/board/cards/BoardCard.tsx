@@ -58,8 +58,9 @@ function CardControls({
       >
         <TaskCard task={task} />
       </Draggable>
-      {!isReadOnly && avatarCount > 0 && (
+      {!isReadOnly && (
         <AssigneePicker
+          isTriggerHidden={avatarCount === 0}
           tasks={[task]}
           onChange={changes => dispatch('task.update', { ...getEditBase(task), changes })}
           style={[styles.assignees, { width: sizes.touchTarget + (avatarCount - 1) * AVATAR_STEP }]}
