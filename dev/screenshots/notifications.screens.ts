@@ -52,6 +52,14 @@ test('the feed and Settings', async ({ page, context }) => {
   await context.setOffline(true);
   await getVisibleText(page, 'Changing your profile').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-offline');
+  await getButton(page, 'Delete account').click();
+  await captureScreen(page, 'delete-account-offline');
+
+  await goBack(page);
+  await goBack(page);
+  await getBell(page).click();
+  await expect(getVisibleText(page, 'Jo Silva commented')).toBeVisible();
+  await captureScreen(page, 'notifications-offline');
 });
 
 test('an empty feed, long text and Delete account', async ({ page }) => {

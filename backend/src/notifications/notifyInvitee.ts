@@ -19,7 +19,8 @@ export async function notifyInvitee(invitationId: string): Promise<void> {
   const { workspace_id, workspace_name, invited_by, sent_at } = invitation;
   const key = { user_id: invitee.uid, id: deriveId(invitationId, `invited/${sent_at}`) };
   await runDomainTransaction((transaction, now) => {
-    if (transaction.get('notifications', key)) return;
+    const isAccountDeleted = !transaction.get('users', { id: invitee.uid });
+    if (isAccountDeleted || transaction.get('notifications', key)) return;
     const payload = {
       workspace_id,
       workspace_name,

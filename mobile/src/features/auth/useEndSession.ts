@@ -10,13 +10,14 @@ export function useEndSession(): (endAuthSession: () => Promise<void>) => Promis
   const { device, pushGateway } = useServices();
   const session = useSession();
 
-  return async endAuthSession => {
-    // The gateway needs the user's credentials, so this comes first. Offline, it is not awaited.
-    const unregistration = pushGateway && unregisterDevice(pushGateway);
-    if (session.state.getState().isOnline) await unregistration;
-    clearPendingLink();
-    device.notifications.clearMessages().catch(noop);
-    device.googleSignIn.signOut().catch(noop);
-    await endSession(session, endAuthSession);
-  };
+  return endAuthSession =>
+    endSession(session, async () => {
+      // The gateway needs the user's credentials, so this comes first. Offline, it is not awaited.
+      const unregistration = pushGateway && unregisterDevice(pushGateway);
+      if (session.state.getState().isOnline) await unregistration;
+      clearPendingLink();
+      device.notifications.clearMessages().catch(noop);
+      device.googleSignIn.signOut().catch(noop);
+      await endAuthSession();
+    });
 }

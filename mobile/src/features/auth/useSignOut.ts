@@ -12,7 +12,9 @@ export function useSignOut(): () => Promise<void> {
   const endSession = useEndSession();
 
   return async () => {
-    const unsentCount = session.outbox.store.getState().entries.length;
+    const { entries } = session.outbox.store.getState();
+    // The user did not make `profile.create`, and the next sign-in queues it again.
+    const unsentCount = entries.filter(({ command }) => command.type !== 'profile.create').length;
     if (unsentCount > 0) {
       const isConfirmed = await confirmAction({
         title: 'Sign out and lose changes?',

@@ -47,7 +47,7 @@ export const NotificationRow = memo(function NotificationRow({
     >
       <IconTile {...NOTIFICATION_STYLES[type]} />
       <View style={styles.text}>
-        <Text variant="caption" color={read ? 'muted' : 'default'}>
+        <Text variant="caption" color={read ? 'muted' : 'default'} numberOfLines={3}>
           {headline}
         </Text>
         <Text variant={read ? 'body' : 'bodyStrong'} numberOfLines={2}>

@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useServices } from '../../services/AppServices';
 import { useAppNavigation } from '../../store/routes';
 import { Card } from '../../ui/Card';
@@ -14,12 +14,6 @@ export function AccountCard(): ReactElement {
   const navigation = useAppNavigation();
   const { timeZone } = useServices().device.getRegion();
   const signOut = useSignOut();
-  const [isSigningOut, setIsSigningOut] = useState(false);
-
-  function startSignOut(): void {
-    setIsSigningOut(true);
-    void signOut().finally(() => setIsSigningOut(false));
-  }
 
   return (
     <Card padding="rows">
@@ -32,8 +26,7 @@ export function AccountCard(): ReactElement {
         title="Sign out"
         leading={<IconTile icon={LogOut} tone="neutral" />}
         hasChevron={false}
-        disabled={isSigningOut}
-        onPress={startSignOut}
+        onPress={() => void signOut()}
       />
       <ListRow
         title="Delete account"
