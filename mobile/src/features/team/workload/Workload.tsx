@@ -16,6 +16,9 @@ import { WorkloadToolbar, type WorkloadPage } from './WorkloadToolbar';
 
 const STICKY_ROW_INDICES = [0];
 
+/** Rows are short and dense: draw more of them in each layout pass, and fewer outside the viewport. */
+const DRAW_PROPS = { drawDistance: 120, overrideProps: { initialDrawBatchSize: 8 } };
+
 interface WorkloadProps {
   assignees: Assignee[];
   header: ReactElement;
@@ -59,6 +62,7 @@ export function Workload({ assignees, header }: WorkloadProps): ReactElement {
 
   return (
     <FlashList
+      {...DRAW_PROPS}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
