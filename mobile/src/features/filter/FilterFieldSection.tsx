@@ -1,7 +1,8 @@
 import { NONE_ID } from '@tidelane/domain/filter/taskFilter';
 import { xor } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { shallow } from 'zustand/shallow';
 import { Chip } from '../../ui/Chip';
 import { MultiSelect } from '../../ui/MultiSelect';
 import { AvatarCheckbox } from './AvatarCheckbox';
@@ -13,13 +14,13 @@ const MAX_INLINE_OPTION_COUNT = 10;
 interface FilterFieldSectionProps {
   field: FilterField;
   values: string[];
-  onChange(values: string[]): void;
+  onChange(field: FilterField, values: string[]): void;
   /** Further chips, after the options. */
   children?: ReactNode;
 }
 
 /** The first options of a field and the chosen ones as chips, and the rest in a searchable list. */
-export function FilterFieldSection({
+export const FilterFieldSection = memo(function FilterFieldSection({
   field,
   values,
   onChange,
@@ -40,7 +41,7 @@ export function FilterFieldSection({
       {inlineOptions.map(({ value, label, color, user }) => {
         const controlProps = {
           isSelected: values.includes(value),
-          onPress: (): void => onChange(xor(values, [value])),
+          onPress: (): void => onChange(field, xor(values, [value])),
         };
         return user ? (
           <AvatarCheckbox key={value} user={user} {...controlProps} />
@@ -53,7 +54,7 @@ export function FilterFieldSection({
           label={field.title}
           options={options}
           values={values}
-          onChange={onChange}
+          onChange={newValues => onChange(field, newValues)}
           isSearchable
           renderTrigger={openList => <Chip label="More…" icon={Search} onPress={openList} />}
         />
@@ -61,4 +62,12 @@ export function FilterFieldSection({
       {children}
     </FilterSection>
   );
+}, arePropsEqual);
+
+/** Each change of the filter parses it into new arrays, so `values` is compared item by item. */
+function arePropsEqual(
+  { values, ...props }: FilterFieldSectionProps,
+  { values: nextValues, ...nextProps }: FilterFieldSectionProps,
+): boolean {
+  return shallow(props, nextProps) && shallow(values, nextValues);
 }

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Sheet } from '../../ui/Sheet';
+import { useStableCallback } from '../../ui/useStableCallback';
 import { setBoardFilter, useBoardFilter } from './boardFilter';
 import { DueRangeChip } from './DueRangeChip';
-import { DUE_FIELD, useFilterFields } from './filterFields';
+import { DUE_FIELD, useFilterFields, type FilterField } from './filterFields';
 import { FilterFieldSection } from './FilterFieldSection';
 import { SavedViewsSection } from './SavedViewsSection';
 import { SaveViewSheet } from './SaveViewSheet';
@@ -29,6 +30,9 @@ export function FilterSheet({ projectId, views, onClose }: FilterSheetProps): Re
   const [isSavingView, setIsSavingView] = useState(false);
 
   const setFilter = (newFilter: TaskFilter): void => setBoardFilter(projectId, newFilter);
+  const setFieldValues = useStableCallback((field: FilterField, values: string[]) =>
+    setFilter(field.replaceValues(filter, values)),
+  );
   const clearAction = { label: 'Clear all', onPress: (): void => setFilter(EMPTY_FILTER) };
   const footer = (
     <ButtonRow>
@@ -58,7 +62,7 @@ export function FilterSheet({ projectId, views, onClose }: FilterSheetProps): Re
               key={field.title}
               field={field}
               values={field.getValues(filter)}
-              onChange={values => setFilter(field.replaceValues(filter, values))}
+              onChange={setFieldValues}
             >
               {field === DUE_FIELD && (
                 <DueRangeChip

@@ -16,7 +16,7 @@ import type { AvatarUser } from '../../ui/Avatar';
 import { getAvatarUser } from '../tasks/getAvatarUser';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 
-export interface FilterOption {
+interface FilterOption {
   value: string;
   label: string;
   color?: string;

@@ -10,6 +10,9 @@ import { useOpenTask } from '../tasks/useOpenTask';
 import { SearchResultCard } from './SearchResultCard';
 import type { TaskSearch } from './useTaskSearch';
 
+/** Each keystroke renders every mounted row again, so few are kept outside the viewport. */
+const DRAW_DISTANCE = 120;
+
 interface SearchResultListProps extends TaskSearch {
   /** True while some of the workspace's tasks are not on the device yet. */
   isPartial: boolean;
@@ -48,6 +51,7 @@ export function SearchResultList({ tasks, terms, isPartial }: SearchResultListPr
           {`${formatCount(tasks.length, 'task')} found${isPartial ? ' so far' : ''}`}
         </Text>
       }
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={contentInsets}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

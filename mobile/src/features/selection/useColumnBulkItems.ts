@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { selectProjectTasks } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
@@ -42,7 +42,7 @@ export function useColumnBulkItems(column: Column): MenuItem[] {
   const canSort = tasks.length > 1;
   return compact([
     canSelect &&
-      !isSelecting && { label: 'Select cards', icon: CircleCheckBig, onPress: startSelection },
+      !isSelecting && { label: 'Select cards', icon: SquareCheck, onPress: startSelection },
     canSelect && {
       label: 'Select all in this column',
       icon: ListChecks,

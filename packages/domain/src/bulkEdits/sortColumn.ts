@@ -12,7 +12,7 @@ const SORT_KEYS = {
 
 export type SortField = keyof typeof SORT_KEYS;
 
-export interface PositionChange {
+interface PositionChange {
   task: Task;
   position: number;
 }

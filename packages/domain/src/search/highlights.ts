@@ -4,7 +4,7 @@ import { normalizeText } from '../normalizeText';
 const EXCERPT_LEADING_WORD_COUNT = 4;
 const EXCERPT_WORD_COUNT = 40;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }
