@@ -19,7 +19,9 @@ const createTitles = count => range(count).map(index => ({ title: `Task ${index}
 /** Resolves once the board is saved on the device and the app is closed. */
 async function createSavedBoard() {
   const board = await createBoardOnDevice();
-  await pollUntil(async () => findKey(board.device, 'tasks/cursor') !== undefined);
+  await pollUntil(
+    async () => board.device.storage.values.get(findKey(board.device, 'tasks/cursor')) > 0,
+  );
   await board.device.waitForState(
     board.device.session.memberships.store,
     state => state.memberships !== null,

@@ -37,6 +37,7 @@ function applyJobStep(transaction: Transaction, jobId: string, now: Instant): bo
   const context: WriteContext = {
     transaction,
     operationId: deriveId(job.id, `step/${job.step_count}`),
+    jobType: job.type,
     workspaceId: job.workspace_id,
     actorId: job.actor_id,
     now,

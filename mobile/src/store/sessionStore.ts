@@ -2,12 +2,16 @@ import NetInfo from '@react-native-community/netinfo';
 import type { FirebaseClient } from '@tidelane/sync/firebaseClient';
 import { createTransport } from '@tidelane/sync/remote/CommandClient';
 import { Session } from '@tidelane/sync/Session';
+import { noop } from 'es-toolkit';
 import { onAuthStateChanged, type User } from 'firebase/auth';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { deviceStorage } from './deviceStorage';
 import { queryClient } from './queryClient';
 import { loadSavedValues, unloadSavedValues } from './savedValues';
+
+/** Present from a sign-in until the user signs out, so it outlasts a session that the server ends. */
+const SESSION_MARKER_KEY = 'has_session';
 
 interface SessionStoreState {
   status: 'starting' | 'signedOut' | 'signedIn' | 'storageError';
@@ -26,10 +30,9 @@ export const useSessionStore = create<SessionStoreState>(() => ({
 export function followAuthState(firebase: FirebaseClient): () => void {
   let stopSession: (() => void) | undefined;
   const unsubscribe = onAuthStateChanged(firebase.auth, user => {
-    const hasExpired = useSessionStore.getState().status === 'signedIn';
     stopSession?.();
     stopSession = user ? startSession(firebase, user) : undefined;
-    if (!user) useSessionStore.setState({ status: 'signedOut', session: null, hasExpired });
+    if (!user) void markSignedOut();
   });
   return () => {
     unsubscribe();
@@ -46,9 +49,16 @@ export async function endSession(
   unloadSavedValues();
   try {
     await session.eraseDeviceData();
+    await deviceStorage.removeItem(SESSION_MARKER_KEY);
   } finally {
     await endAuthSession();
   }
+}
+
+async function markSignedOut(): Promise<void> {
+  useSessionStore.setState({ status: 'signedOut', session: null });
+  const marker = await deviceStorage.getItem(SESSION_MARKER_KEY).catch(() => null);
+  useSessionStore.setState({ hasExpired: marker !== null });
 }
 
 function startSession({ firestore, functions }: FirebaseClient, user: User): () => void {
@@ -59,6 +69,7 @@ function startSession({ firestore, functions }: FirebaseClient, user: User): () 
     storage: deviceStorage,
     getTime: () => Date.now(),
   });
+  deviceStorage.setItem(SESSION_MARKER_KEY, 'true').catch(noop);
   let isActive = true;
   let stopNetInfo: (() => void) | undefined;
   const appStateSubscription = AppState.addEventListener('change', () => void session.flushSaves());

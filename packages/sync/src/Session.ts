@@ -51,6 +51,7 @@ export class Session {
   readonly outbox: Outbox;
   readonly commands: CommandDispatcher;
   readonly memberships: MembershipList;
+  readonly profileWatch: WatchHandle;
 
   private readonly client: CommandClient;
   private readonly accountCopy: SavedCopy;
@@ -63,6 +64,7 @@ export class Session {
     this.client = new CommandClient(transport, account.id, getTime);
     this.accountCopy = this.createSavedCopy(ACCOUNT_SCOPE);
     this.accountWatches = new WatchRegistry(firestore, this.documents, this.accountCopy);
+    this.profileWatch = this.accountWatches.watchDocument('users', { id: account.id });
     this.outbox = new Outbox(new OutboxStorage(storage, account.id));
     this.commands = new CommandDispatcher({
       account,
@@ -87,7 +89,7 @@ export class Session {
       this.accountCopy.readValues([LAST_WORKSPACE_NAME]),
       this.outbox.restoreEntries(this.options.getTime()),
       this.memberships.restoreMemberships(),
-      this.watchProfile().restored,
+      this.profileWatch.restored,
     ]);
     if (this.isStopped) return;
     const { memberships } = this.memberships.store.getState();
@@ -126,10 +128,6 @@ export class Session {
     const { workspace } = this.state.getState();
     const isWorkspaceData = workspace && WORKSPACE_COLLECTIONS.includes(query.collection);
     return (isWorkspaceData ? workspace.watches : this.accountWatches).watchQuery(query);
-  }
-
-  watchProfile(): WatchHandle {
-    return this.accountWatches.watchDocument('users', { id: this.account.id });
   }
 
   setOnline(isOnline: boolean): void {

@@ -29,7 +29,7 @@ export function UnsentChangeCard({ entry }: UnsentChangeCardProps): ReactElement
   const subject = taskTitle && taskTitle !== typedText ? taskTitle : membership?.workspace_name;
 
   return (
-    <Card style={styles.card}>
+    <Card role="article" style={styles.card}>
       <View style={styles.row}>
         <View style={styles.titles}>
           <Text variant="bodyStrong">{summary}</Text>

@@ -9,6 +9,8 @@ export interface WriteContext {
   operationId: string;
   /** The `action_id` of the command, if it has one. */
   actionId?: string;
+  /** The type of the job, in a job step. */
+  jobType?: string;
   workspaceId: string;
   actorId: string;
   /** The server's time, or the device's while the phone predicts the result. */

@@ -19,6 +19,9 @@ export class SavedTasks {
   /** The document store holds every task change made before this server time. */
   cursor: Instant | null = null;
 
+  /** Whether every task has been loaded. Without a cursor they show, but must be loaded again. */
+  isComplete = false;
+
   private readonly staleChunkNames = new Set(CHUNK_NAMES);
   private readonly scheduleSave = throttle(() => void this.saveChunks(), SAVE_INTERVAL_MS, {
     edges: ['trailing'],
@@ -31,14 +34,15 @@ export class SavedTasks {
     private readonly savedCopy: SavedCopy,
   ) {}
 
-  /** Loads the saved tasks. `cursor` stays null when there is no complete copy. */
+  /** Loads the saved tasks. An incomplete or damaged copy is ignored. */
   async restoreTasks(): Promise<void> {
     const [cursor, ...chunks] =
       (await this.savedCopy.readValues([CURSOR_NAME, ...CHUNK_NAMES])) ?? [];
     if (this.isStopped) return;
-    if (typeof cursor === 'number' && chunks.every(isDocumentList)) {
+    if ((cursor === null || typeof cursor === 'number') && chunks.every(isDocumentList)) {
       this.documents.mergeDocuments('tasks', chunks.flat() as Task[]);
       this.cursor = cursor;
+      this.isComplete = true;
       this.staleChunkNames.clear();
     }
     this.unsubscribe = this.documents.subscribeToConfirmed((collection, ids) => {
@@ -48,11 +52,14 @@ export class SavedTasks {
     });
   }
 
+  markComplete(): void {
+    this.isComplete = true;
+    void this.saveChunks();
+  }
+
   setCursor(cursor: Instant | null): void {
-    const isFirstCursor = this.cursor === null;
     this.cursor = cursor;
     this.scheduleSave();
-    if (isFirstCursor) this.flushSave();
   }
 
   flushSave(): void {
@@ -66,7 +73,7 @@ export class SavedTasks {
   }
 
   private async saveChunks(): Promise<void> {
-    if (this.cursor === null) return;
+    if (!this.isComplete) return;
     const chunks = new Map([...this.staleChunkNames].map(name => [name, [] as Task[]]));
     this.staleChunkNames.clear();
     for (const task of this.documents.getConfirmed('tasks').values()) {

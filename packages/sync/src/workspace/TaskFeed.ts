@@ -56,7 +56,9 @@ export class TaskFeed {
     let cursor = savedTasks.cursor;
     if (cursor === null) {
       await loader.loadAllTasks(signal);
-      if (!signal.aborted) onAllTasksLoaded();
+      if (signal.aborted) return;
+      savedTasks.markComplete();
+      onAllTasksLoaded();
       cursor = await startTime;
       if (signal.aborted) return;
       savedTasks.setCursor(cursor);

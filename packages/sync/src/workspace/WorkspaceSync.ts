@@ -97,7 +97,7 @@ export class WorkspaceSync {
       });
     }
     await Promise.all([this.savedTasks.restoreTasks(), ...handles.map(handle => handle.restored)]);
-    this.status.setState({ areTasksLoaded: this.savedTasks.cursor !== null });
+    this.status.setState({ areTasksLoaded: this.savedTasks.isComplete });
   }
 
   private watchStructure(): WatchHandle[] {
