@@ -1,3 +1,4 @@
+import { DELETE_ACCOUNT_CALLABLE } from '@tidelane/domain/account/deletionPlan';
 import { addDays, getLocalDay } from '@tidelane/domain/days';
 import { requireProject } from '@tidelane/domain/projects/requireProject';
 import { EMPTY_REPORT_FILTER } from '@tidelane/domain/reports/reportFilter';
@@ -7,6 +8,7 @@ import { roundHours } from '@tidelane/domain/time/durations';
 import { createTestAccount } from '../../dev/data/testAccount';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
 import { addRunningTimer, addTimeEntries } from '../../dev/data/timeEntries';
+import { pollUntil } from '../../dev/process/pollUntil';
 
 const HOUR_MS = 3_600_000;
 const TODAY = getLocalDay(Date.now());
@@ -115,3 +117,13 @@ test.each([
     expect(roundHours((await fetchReport()).time.total_sec)).toBe(3);
   },
 );
+
+test('deleting an account stops its timer and takes no hours out of the report', async () => {
+  const { workspace, member, task, fetchReport } = await createFixture();
+  await addRunningTimer(workspace, member, task, Date.now() - HOUR_MS);
+
+  await member.callFunction(DELETE_ACCOUNT_CALLABLE, {});
+  await pollUntil(async () => (await workspace.fetchAll('members')).length === 1);
+
+  expect(roundHours((await fetchReport()).time.total_sec)).toBe(3);
+});

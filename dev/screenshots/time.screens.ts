@@ -1,4 +1,5 @@
 import { getLocalDay } from '@tidelane/domain/days';
+import { REPORT_CALLABLE } from '@tidelane/domain/reports/reportProtocol';
 import { expect, test } from '../../test/e2e/support/fixtures';
 import {
   getButton,
@@ -95,7 +96,7 @@ test('Reports', async ({ page }) => {
   await captureScreen(page, 'reports-range');
 });
 
-test('empty and offline states', async ({ page, context }) => {
+test('empty, error and offline states', async ({ page, context }) => {
   await openWorkspace(page, await createTestWorkspace());
   await getTimerTabButton(page).click();
   await expect(getVisibleText(page, 'This week: 0m')).toBeVisible();
@@ -104,6 +105,11 @@ test('empty and offline states', async ({ page, context }) => {
   await openFromMore(page, 'Reports');
   await expect(getVisibleText(page, 'No time in this range')).toBeVisible();
   await captureScreen(page, 'reports-empty');
+  await page.route(`**/${REPORT_CALLABLE}`, route => route.abort());
+  await chooseRadio(page, 'This month');
+  await captureScreen(page, 'reports-loading');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'reports-error');
   await context.setOffline(true);
   await chooseRadio(page, 'Last week');
   await captureScreen(page, 'reports-offline');

@@ -43,7 +43,7 @@ async function openReports(page, workspace, account = workspace.admin) {
 
 test.describe('reports', { tag: '@time' }, () => {
   test('a viewer reads the figures, and narrows them by client and range', async ({ page }) => {
-    const { workspace } = await createFixture();
+    const { workspace, today } = await createFixture();
     await openReports(page, workspace, await workspace.addMember('viewer'));
 
     await expect(getReportTile(page, 'Hours')).toHaveAccessibleName(/ 4.5 3.5 more than before/);
@@ -55,6 +55,11 @@ test.describe('reports', { tag: '@time' }, () => {
     await expect(getReportTile(page, 'Hours')).toHaveAccessibleName(/ 3.0 2.0 more than before/);
     await chooseRadio(page, 'Last week');
     await expect(getReportTile(page, 'Hours')).toHaveAccessibleName(/ 1.0 1.0 more than before/);
+    await chooseRadio(page, 'Range…');
+    await getButtonByPrefix(page, 'Last day: ').click();
+    await page.getByLabel('Pick a date').fill(today);
+    await getButton(page, 'Apply').click();
+    await expect(getReportTile(page, 'Hours')).toHaveAccessibleName(/ 4.0 4.0 more than before/);
   });
 
   test('a task count opens its tasks', async ({ page }) => {
