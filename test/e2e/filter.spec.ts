@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
+import { without } from 'es-toolkit';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
-import { expectCardTitles, getColumnCount, openCardComposer } from './support/board';
+import {
+  dropItem,
+  expectCardTitles,
+  getCard,
+  getColumn,
+  getColumnCount,
+  liftItem,
+  listCardTitles,
+  openCardComposer,
+} from './support/board';
 import {
   closeFilterSheet,
   getFilterOption,
@@ -8,12 +18,14 @@ import {
   toggleFilterOptions,
 } from './support/filter';
 import { expect, test } from './support/fixtures';
+import { getCenter } from './support/gestures';
 import {
   getButton,
   getButtonByPrefix,
   getField,
   getVisibleText,
   openBoard,
+  openProject,
 } from './support/navigation';
 
 /** Opens a board whose To Do holds A, x, B, y, C. Only the capitals are urgent. */
@@ -68,6 +80,30 @@ test.describe('filter', { tag: '@fields' }, () => {
     await expectCardTitles(page, 'To Do', ['A']);
     await getButton(page, 'Clear all').click();
     await expectCardTitles(page, 'To Do', ['A', 'x', 'B', 'y', 'C', 'New']);
+  });
+
+  test('a drop between filtered cards survives a reload and keeps the hidden order', async ({
+    page,
+  }) => {
+    const { workspace } = await openMixedBoard(page);
+    await toggleFilterOptions(page, ['Urgent']);
+    await expectCardTitles(page, 'To Do', ['A', 'B', 'C']);
+
+    // Hovering waits until the cards have closed the gaps that the filter left.
+    await getCard(page, 'C').hover();
+    const destination = await getCenter(getCard(page, 'B'));
+    const pointer = await liftItem(page, getCard(page, 'C'));
+    await pointer.moveTo(destination);
+    await dropItem(page, pointer);
+    await expectCardTitles(page, 'To Do', ['A', 'C', 'B']);
+
+    await page.reload();
+    await openProject(page, workspace.project.name);
+    await expectCardTitles(page, 'To Do', ['A', 'C', 'B']);
+    await getButton(page, 'Remove Urgent').click();
+    await expect
+      .poll(async () => without(await listCardTitles(getColumn(page, 'To Do')), 'C'))
+      .toEqual(['A', 'x', 'B', 'y']);
   });
 
   test('a custom range filters by deadline once its days are in order', async ({ page }) => {
