@@ -91,6 +91,7 @@ test('the longest task, as a viewer', async ({ page }) => {
   await workspace.addTasks([
     {
       title,
+      description: 'Each region signs off at example.com/launch before we print. '.repeat(300),
       label_ids: labels.map(({ id }) => id),
       start_date: '2020-11-20',
       due_date: '2020-11-28',
@@ -100,7 +101,7 @@ test('the longest task, as a viewer', async ({ page }) => {
   await expect(getVisibleText(page, '+27')).toBeVisible();
   await captureScreen(page, 'task-card-long');
   await openTask(page, title);
-  await getVisibleText(page, 'Category').scrollIntoViewIfNeeded();
+  await getButton(page, 'Show more').scrollIntoViewIfNeeded();
   await captureScreen(page, 'task-viewer-long');
 });
 

@@ -1,13 +1,13 @@
 import { spacing } from '@tidelane/theme';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
-import { LinkedText } from '../../ui/LinkedText';
 import { Text } from '../../ui/Text';
 import type { TaskSectionProps } from '../tasks/taskProps';
 import { DescriptionEditor } from './DescriptionEditor';
+import { DescriptionText } from './DescriptionText';
 import { useTextDraft } from './useTextDraft';
 
 /** The task's description with tappable links. A tap elsewhere in the text edits it. */
@@ -19,7 +19,7 @@ export function DescriptionCard({ task, isReadOnly }: TaskSectionProps): ReactEl
   if (isReadOnly) {
     return task.description === '' ? null : (
       <Card>
-        <LinkedText selectable>{task.description}</LinkedText>
+        <DescriptionText text={task.description} />
       </Card>
     );
   }
@@ -35,14 +35,9 @@ export function DescriptionCard({ task, isReadOnly }: TaskSectionProps): ReactEl
   }
   return (
     <Card padding="none" style={styles.card}>
-      <LinkedText
-        accessibilityRole="text"
-        suppressHighlighting
-        onPress={startEditing}
-        style={styles.text}
-      >
-        {task.description}
-      </LinkedText>
+      <View style={styles.text}>
+        <DescriptionText text={task.description} onPress={startEditing} />
+      </View>
       <IconButton
         icon={Pencil}
         label="Edit description"
