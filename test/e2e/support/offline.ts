@@ -18,5 +18,7 @@ export async function restartOffline(page: Page): Promise<void> {
   await page.route(`${WEB_URL}/**`, async route =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium does not count a page that the test serves as local, unlike the emulators it calls.
+  await page.context().grantPermissions(['local-network-access'], { origin: WEB_URL });
   await page.reload();
 }
