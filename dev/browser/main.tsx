@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../mobile/src/App';
@@ -36,6 +37,9 @@ document.addEventListener(
     target?.addEventListener('touchmove', preventScrollDuringDrag, { passive: false }),
   { passive: false },
 );
+
+// A phone has every font from the start; a browser fetches each on first use, and offline never.
+document.fonts.forEach(font => void font.load().catch(noop));
 
 installBackButton();
 installMailbox(firebase.auth);
