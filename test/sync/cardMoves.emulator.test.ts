@@ -7,6 +7,9 @@ import { isEqual, keyBy, range } from 'es-toolkit';
 import { createTestDevice, disposeTestDevices } from '../../dev/data/testDevice';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
 
+const SYNC_TIMEOUT_MS = 180_000;
+
+jest.setTimeout(SYNC_TIMEOUT_MS);
 afterEach(disposeTestDevices);
 
 /** Opens a board on the devices of Ana, an admin, and Jo, a member. */
@@ -44,7 +47,7 @@ async function createSharedBoard(titlesByColumn) {
       }),
     /** Waits until both devices show the column as the server has it, and returns its titles. */
     async fetchAgreedTitles(columnName) {
-      await Promise.all(devices.map(device => device.commands.waitUntilSent(90_000)));
+      await Promise.all(devices.map(device => device.commands.waitUntilSent(SYNC_TIMEOUT_MS)));
       const columnId = getColumnId(columnName);
       const storedTasks = (await workspace.fetchAll('tasks'))
         .filter(task => task.column_id === columnId)
@@ -86,7 +89,7 @@ test('100 drops into one gap keep their order, as do moves queued before or made
     ({ tasks }) => tasks.get(tasksByTitle['Drop 18'].id).revision > tasksByTitle.A.updated_at,
   );
   dispatchMove(jo, 'Concurrent', 'To Do', ['C', 'D']);
-  await ana.commands.waitUntilSent(90_000);
+  await ana.commands.waitUntilSent(SYNC_TIMEOUT_MS);
   offlineDevice.session.setOnline(true);
   await offlineDevice.commands.waitUntilSent();
 

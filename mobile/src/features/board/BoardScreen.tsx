@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../store/routes';
 import { useDocuments } from '../../store/useDocuments';
+import { useIsOnline } from '../../store/useSession';
 import { useWorkspace, useWorkspaceStatus } from '../../store/useWorkspace';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -14,6 +15,7 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
   const { projectId } = route.params;
   const workspace = useWorkspace();
   const { isStructureLoaded } = useWorkspaceStatus();
+  const isOnline = useIsOnline();
   const project = useDocuments(tables => tables.projects.get(projectId));
 
   useEffect(() => workspace.prioritizeProject(projectId), [workspace, projectId]);
@@ -23,7 +25,7 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
   }
   return (
     <Screen header={<ScreenHeader title="Board" onBack={navigation.goBack} />}>
-      {isStructureLoaded ? (
+      {isStructureLoaded && isOnline ? (
         <EmptyState
           icon={Trash}
           tone="neutral"

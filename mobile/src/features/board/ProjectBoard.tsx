@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { Project } from '@tidelane/domain/model/project';
 import type { Task } from '@tidelane/domain/model/task';
 import { useCallback, useState, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
 import { Screen } from '../../ui/Screen';
 import { useLayout } from '../../ui/useLayout';
 import { FilterChips } from '../filter/FilterChips';
@@ -24,6 +26,17 @@ export function ProjectBoard({ project }: ProjectBoardProps): ReactElement {
   const [paneTaskId, setPaneTaskId] = useState<string | null>(null);
   const openTaskPane = useCallback((task: Task) => setPaneTaskId(task.id), []);
   const openTaskScreen = useOpenTask();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!paneTaskId) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setPaneTaskId(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [paneTaskId]),
+  );
 
   const pane = paneTaskId && (
     <TaskDetail

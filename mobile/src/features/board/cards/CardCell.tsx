@@ -10,7 +10,7 @@ import Animated, {
 import { DRAG_SPRING } from '../../drag/dragSpring';
 import { getItemShift } from '../../drag/slots';
 import { CARD_GAP } from '../layout/columnLayout';
-import { useCardDrag, useCardList } from './cardContexts';
+import { useCardRows } from './cardContexts';
 
 const FADED_OPACITY = 0.3;
 const ENTRY_TIMING = { duration: 2 * motion.durations.normal };
@@ -27,13 +27,10 @@ interface CardCellProps extends Pick<ViewProps, 'onLayout' | 'children'> {
  * layout with an old shift.
  */
 export function CardCell({ index, style, children, ...viewProps }: CardCellProps): ReactElement {
-  const { tasks, addedIds, lifted, slotIndex } = useCardList();
-  const { lift } = useCardDrag().drag;
+  const { tasks, addedIds, lift, liftedSpan, slotIndex } = useCardRows();
   const taskId = tasks[index]?.id ?? '';
   const isLifted = taskId === lift?.item.id;
   const moveOffset = useMoveOffset(taskId, index, style.top);
-  // An idle row leaves its index out of the worklet, so recycling it does not restart the worklet.
-  const dragIndex = lifted.size > 0 ? index : 0;
   const opacity = useSharedValue(1);
 
   useLayoutEffect(() => {
@@ -43,7 +40,7 @@ export function CardCell({ index, style, children, ...viewProps }: CardCellProps
   }, [addedIds, opacity, taskId]);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const offset = moveOffset + getItemShift(dragIndex, lifted, slotIndex.get());
+    const offset = moveOffset + getItemShift(index, liftedSpan.get(), slotIndex.get());
     return {
       opacity: opacity.get(),
       transform: [{ translateY: isLifted ? offset : withSpring(offset, DRAG_SPRING) }],

@@ -8,7 +8,7 @@ import { DRAG_SPRING } from '../../drag/dragSpring';
 import { NO_INDEX } from '../../drag/slots';
 import type { ListGeometry } from '../../drag/useListGeometry';
 import { COLUMN_HEADER_HEIGHT } from '../layout/columnLayout';
-import { useCardList } from './cardContexts';
+import { useShownSlot } from './cardContexts';
 import { ColumnHighlight } from './ColumnHighlight';
 
 const EMPTY_BODY_HEIGHT = 64;
@@ -17,6 +17,7 @@ const ESTIMATED_ROW_HEIGHT = 108;
 interface ColumnBackgroundProps {
   columnId: string;
   geometry: ListGeometry<Task>;
+  cardCount: number;
   emptyText: string;
 }
 
@@ -24,13 +25,14 @@ interface ColumnBackgroundProps {
 export function ColumnBackground({
   columnId,
   geometry,
+  cardCount,
   emptyText,
 }: ColumnBackgroundProps): ReactElement {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
   const { contentHeight, scrollOffset } = geometry;
-  const { tasks, lifted, slotIndex } = useCardList();
-  const estimatedHeight = tasks.length * ESTIMATED_ROW_HEIGHT;
+  const { lifted, slotIndex } = useShownSlot();
+  const estimatedHeight = cardCount * ESTIMATED_ROW_HEIGHT;
 
   const bodyHeight = useDerivedValue(() => {
     const removedHeight = lifted.index === NO_INDEX ? 0 : lifted.size;
@@ -46,7 +48,7 @@ export function ColumnBackground({
 
   return (
     <Animated.View style={[styles.background, animatedStyle]}>
-      {tasks.length === 0 && (
+      {cardCount === 0 && (
         <View style={styles.empty}>
           <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.5}>
             {emptyText}

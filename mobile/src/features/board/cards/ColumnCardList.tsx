@@ -6,10 +6,10 @@ import { useListGeometry } from '../../drag/useListGeometry';
 import { CARD_GAP } from '../layout/columnLayout';
 import { useRowMemory } from '../layout/useRowMemory';
 import { CardCell } from './CardCell';
-import { CardListContext, useCardDrag } from './cardContexts';
+import { CardRowsContext, CardSlotContext, useCardDrag } from './cardContexts';
 import { ColumnBackground } from './ColumnBackground';
 import { SlotOutline, SlotSpacer } from './SlotOutline';
-import { useAddedIds } from './useAddedIds';
+import { useCardRowsValue } from './useCardRowsValue';
 import { useCardSlot } from './useCardSlot';
 
 interface ColumnCardListProps {
@@ -35,12 +35,11 @@ export function ColumnCardList({
   const geometry = useListGeometry<Task>();
   const { listRef } = geometry;
   const cardSlot = useCardSlot(columnId, tasks, geometry);
-  const { drag, stripClearance } = useCardDrag();
-  const addedIds = useAddedIds(tasks, drag.lift?.item.id);
+  const { stripClearance } = useCardDrag();
+  const cardRows = useCardRowsValue(tasks, cardSlot);
   const rowMemory = useRowMemory(`column/${columnId}/firstRow`, listRef);
   const paddingBottom = Math.max(stripClearance, coveredHeight) + CARD_GAP;
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
-  const listState = useMemo(() => ({ ...cardSlot, tasks, addedIds }), [cardSlot, tasks, addedIds]);
 
   const revealTask = useStableCallback((taskId: string) => {
     const index = tasks.findIndex(task => task.id === taskId);
@@ -51,20 +50,27 @@ export function ColumnCardList({
   }, [revealTask, revealedTaskId]);
 
   return (
-    <CardListContext value={listState}>
-      <ColumnBackground columnId={columnId} geometry={geometry} emptyText={emptyText} />
-      <FlashList
-        {...geometry.listProps}
-        {...rowMemory}
-        data={tasks}
-        keyExtractor={getTaskId}
-        renderItem={renderCard}
-        CellRendererComponent={CardCell}
-        ListHeaderComponent={SlotOutline}
-        ListFooterComponent={SlotSpacer}
-        contentContainerStyle={contentStyle}
+    <CardSlotContext value={cardSlot}>
+      <ColumnBackground
+        columnId={columnId}
+        geometry={geometry}
+        cardCount={tasks.length}
+        emptyText={emptyText}
       />
-    </CardListContext>
+      <CardRowsContext value={cardRows}>
+        <FlashList
+          {...geometry.listProps}
+          {...rowMemory}
+          data={tasks}
+          keyExtractor={getTaskId}
+          renderItem={renderCard}
+          CellRendererComponent={CardCell}
+          ListHeaderComponent={SlotOutline}
+          ListFooterComponent={SlotSpacer}
+          contentContainerStyle={contentStyle}
+        />
+      </CardRowsContext>
+    </CardSlotContext>
   );
 }
 

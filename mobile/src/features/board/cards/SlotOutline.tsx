@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createStyles } from '../../../ui/createStyles';
 import { NO_INDEX } from '../../drag/slots';
 import { CARD_GAP } from '../layout/columnLayout';
-import { useCardList } from './cardContexts';
+import { useShownSlot } from './cardContexts';
 
 /** The dashed outline of where the lifted card would land. As a list header, it takes no space. */
 export function SlotOutline(): ReactElement {
   const styles = useStyles();
-  const { lifted, slotIndex, slotStart } = useCardList();
+  const { lifted, slotIndex, slotStart } = useShownSlot();
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: slotIndex.get() === NO_INDEX ? 0 : 1,
     transform: [{ translateY: slotStart.get() }],
@@ -25,7 +25,7 @@ export function SlotOutline(): ReactElement {
 
 /** Lengthens a list that does not hold the lifted card, so that its last slot can scroll into view. */
 export function SlotSpacer(): ReactElement {
-  const { lifted } = useCardList();
+  const { lifted } = useShownSlot();
   return <View style={{ height: lifted.index === NO_INDEX ? lifted.size : 0 }} />;
 }
 

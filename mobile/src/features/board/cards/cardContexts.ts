@@ -1,6 +1,7 @@
 import type { Task } from '@tidelane/domain/model/task';
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
 import { createRequiredContext } from '../../../ui/createRequiredContext';
+import type { Lift } from '../../drag/dragTypes';
 import type { LiftedSpan } from '../../drag/slots';
 import type { Drag } from '../../drag/useDrag';
 
@@ -35,11 +36,17 @@ export interface CardSlot {
   slotStart: DerivedValue<number>;
 }
 
-interface CardListState extends CardSlot {
+export const [CardSlotContext, useShownSlot] = createRequiredContext<CardSlot>('CardSlotContext');
+
+/** What a list's rows read. A drag changes it only in the list that holds the lifted card. */
+export interface CardRows {
   tasks: readonly Task[];
   /** The tasks that the list's last change added. */
   addedIds: ReadonlySet<string>;
+  /** Null unless the lifted card is in this list. */
+  lift: Lift<Task> | null;
+  liftedSpan: DerivedValue<LiftedSpan>;
+  slotIndex: DerivedValue<number>;
 }
 
-export const [CardListContext, useCardList] =
-  createRequiredContext<CardListState>('CardListContext');
+export const [CardRowsContext, useCardRows] = createRequiredContext<CardRows>('CardRowsContext');
