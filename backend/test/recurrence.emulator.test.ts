@@ -39,6 +39,15 @@ function moveTask(task: Task, columnName: string) {
   return workspace.admin.execute(workspace.id, 'task.move', createMove(task, columnName));
 }
 
+async function moveTasks(tasks: Task[], columnName: string) {
+  await workspace.admin.execute(workspace.id, 'task.bulk_move', {
+    project_id: workspace.project.id,
+    column_id: workspace.project.getColumnId(columnName),
+    task_ids: tasks.map(task => task.id),
+  });
+  await workspace.waitForJobs();
+}
+
 function addSubtask(task: Task) {
   const payload = { ...getTaskReference(task), subtask_id: randomUUID(), title: 'Check hours' };
   return workspace.admin.execute(workspace.id, 'subtask.create', payload);
@@ -137,11 +146,7 @@ describe('completing a repeating task', () => {
 
   test('in a bulk move creates one next task each, at distinct positions', async () => {
     const tasks = await workspace.addTasks(Array(40).fill(MONTHLY_TASK));
-    await workspace.admin.execute(workspace.id, 'task.bulk_move', {
-      project_id: workspace.project.id,
-      column_id: workspace.project.getColumnId('Done'),
-      task_ids: tasks.map(task => task.id),
-    });
+    await moveTasks(tasks, 'Done');
     const nextTasks = (await workspace.fetchAll('tasks')).filter(isOpen);
     expect(nextTasks).toHaveLength(40);
     expect(new Set(nextTasks.map(task => task.position)).size).toBe(40);
@@ -190,6 +195,14 @@ describe('reopening a completed repeating task', () => {
     await workspace.waitForJobs();
     expect(await fetchNextTasks(task)).toEqual([]);
     expect(await workspace.fetchAll('subtasks')).toMatchObject([{ task_id: task.id }]);
+  });
+
+  test('deletes the next tasks of a bulk move, whose subtasks a job copied', async () => {
+    const tasks = await workspace.addTasks([MONTHLY_TASK, MONTHLY_TASK]);
+    for (const task of tasks) await addSubtask(task);
+    await moveTasks(tasks, 'Done');
+    await moveTasks(tasks, 'To Do');
+    expect(await Promise.all(tasks.map(fetchNextTasks))).toEqual([[], []]);
   });
 
   test('and completing it again makes one next task', async () => {

@@ -39,7 +39,7 @@ test('calendar and timeline', async ({ page }) => {
   await captureScreen(page, 'timeline-drag');
   await barPointer.release();
   await page.getByRole('tab', { name: 'Month' }).click();
-  await page.getByRole('tab', { name: 'By person' }).click();
+  await page.getByRole('tab', { name: 'Person' }).click();
   await captureScreen(page, 'timeline-month');
   await row.click();
   await captureScreen(page, 'timeline-menu');
@@ -89,4 +89,21 @@ test('a viewer, offline, with long titles', async ({ page, context }) => {
   await captureScreen(page, 'timeline-viewer');
   await getButton(page, 'Next week').click();
   await captureScreen(page, 'timeline-empty');
+});
+
+test('small and rotated windows', async ({ page }) => {
+  const { workspace } = await createDemoWorkspace();
+  await openBoard(page, workspace);
+  const viewports = {
+    'small-phone': { width: 320, height: 568 },
+    'landscape-phone': { width: 844, height: 390 },
+    'portrait-tablet': { width: 820, height: 1180 },
+  };
+  for (const [name, viewport] of Object.entries(viewports)) {
+    await page.setViewportSize(viewport);
+    await switchView(page, 'Calendar');
+    await captureScreen(page, `calendar-${name}`);
+    await switchView(page, 'Timeline');
+    await captureScreen(page, `timeline-${name}`);
+  }
 });

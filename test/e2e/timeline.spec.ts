@@ -90,7 +90,7 @@ test.describe('timeline', { tag: '@dates' }, () => {
 
   test("the groups by person and the calendar follow the board's filter", async ({ page }) => {
     await openTimeline(page);
-    await page.getByRole('tab', { name: 'By person' }).click();
+    await page.getByRole('tab', { name: 'Person' }).click();
     await expect(page.getByRole('heading', { name: 'Ana Lima' })).toBeVisible();
 
     await toggleFilterOptions(page, ['Urgent']);

@@ -11,6 +11,9 @@ import { AgendaHeader } from './AgendaHeader';
 import { DeadlineSheet } from './DeadlineSheet';
 import type { CalendarPage } from './useCalendarPage';
 
+/** About one card beyond the viewport, which is itself only a few cards high. */
+const DRAW_DISTANCE = 100;
+
 interface AgendaProps extends CalendarTasks, Omit<AgendaCardOptions, 'isProjectShown'> {
   page: CalendarPage;
   projectId: string | undefined;
@@ -44,6 +47,7 @@ export function Agenda({
         // Each list starts at its top.
         key={page.isUnscheduledShown ? 'unscheduled' : page.selectedDay}
         data={sortedTasks}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={task => task.id}
         renderItem={({ item }) => (
           <AgendaCard

@@ -17,8 +17,8 @@ const SCALE_OPTIONS = [
 ] as const;
 
 const GROUPING_OPTIONS = [
-  { value: 'column', label: 'By column' },
-  { value: 'person', label: 'By person' },
+  { value: 'column', label: 'Column' },
+  { value: 'person', label: 'Person' },
 ] as const;
 
 interface TimelineToolbarProps {

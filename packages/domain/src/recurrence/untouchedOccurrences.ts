@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { WriteContext } from '../commands/context';
+import { copyTaskContentJob } from '../copying/copySourceContent';
 import type { DocumentKey } from '../data/paths';
 import type { ProjectDocument } from '../model/base';
 import type { Task } from '../model/task';
@@ -17,6 +18,8 @@ const CONTENT_COLLECTIONS = [
 
 /** A reaction that clears `is_untouched` on each task that changed or whose content was written. */
 export function markTouchedOccurrences(context: WriteContext): void {
+  // The copy job finishes creating an occurrence, so its writes are not a user's change.
+  if (context.jobType === copyTaskContentJob.type) return;
   const { transaction } = context;
   const updatedTaskKeys = transaction
     .listChanges('tasks')
