@@ -18,8 +18,8 @@ const nodeProject = {
       },
     ],
   },
-  // uuid is published as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+  // These packages are published as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!uuid/|@exodus/bytes/)'],
 };
 
 module.exports = {

@@ -3,6 +3,7 @@ const { haste } = require('@react-native/jest-preset');
 /** Prefixes of the packages that publish ES modules or untranspiled source. */
 const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin/',
+  '@exodus/',
   '@firebase/',
   '@gorhom/',
   '@notifee/',

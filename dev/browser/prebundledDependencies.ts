@@ -4,6 +4,8 @@
  * such as Lucide's icons, also load unlisted.
  */
 export const PREBUNDLED_DEPENDENCIES = [
+  '@e965/xlsx',
+  '@exodus/bytes/encoding-lite.js',
   '@gorhom/bottom-sheet',
   '@tidelane/mobile > @hookform/resolvers/zod',
   '@react-native-async-storage/async-storage',
@@ -13,6 +15,7 @@ export const PREBUNDLED_DEPENDENCIES = [
   '@react-navigation/native-stack',
   '@shopify/flash-list',
   '@tanstack/react-query',
+  'chardet',
   'chrono-node',
   'chrono-node/en',
   'currency-codes',
