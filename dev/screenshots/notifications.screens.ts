@@ -53,6 +53,7 @@ test('the feed and Settings', async ({ page, context }) => {
   await getVisibleText(page, 'Changing your profile').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-offline');
   await getButton(page, 'Delete account').click();
+  await expect(getVisibleText(page, 'This needs a connection')).toBeVisible();
   await captureScreen(page, 'delete-account-offline');
 
   await goBack(page);

@@ -5,7 +5,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/AppServices';
 import type { ScreenProps } from '../../store/routes';
-import { useIsOnline, useUserId } from '../../store/useSession';
+import { useIsConnected } from '../../store/useIsConnected';
+import { useUserId } from '../../store/useSession';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { FormScrollView } from '../../ui/FormScrollView';
@@ -20,7 +21,7 @@ import { DeletionSummary } from './DeletionSummary';
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { firestore } = useServices().firebase;
   const userId = useUserId();
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
   const {
     data: plan,
     isError,
@@ -28,7 +29,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   } = useQuery({
     queryKey: ['deletionPlan'],
     queryFn: () => fetchDeletionPlan(userId, query => fetchAllDocuments(firestore, query)),
-    enabled: isOnline,
+    enabled: isConnected,
     gcTime: 0,
   });
 
@@ -37,7 +38,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   }
 
   function renderContent(): ReactElement {
-    if (!isOnline) {
+    if (!plan && !isConnected) {
       return (
         <EmptyState
           icon={CloudOff}
@@ -47,7 +48,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       );
     }
-    if (isError) return <ErrorState onRetry={() => void refetch()} />;
+    if (!plan && isError) return <ErrorState onRetry={() => void refetch()} />;
     if (!plan) return <SkeletonList rowCount={3} />;
     const isBlocked = plan.block.length > 0;
     return (
