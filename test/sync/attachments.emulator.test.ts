@@ -40,19 +40,19 @@ describe('on a device', () => {
   }
 
   test('a file over 25 MB is refused before it is sent', async () => {
-    const { task, uploader, fileStore } = await createUploader();
+    const { task, uploader } = await createUploader();
     const file = { ...FILE, sizeBytes: LIMITS.attachmentBytes + 1 };
-    await expect(uploader.startUpload(task, file)).rejects.toThrow('at most 25 MB');
-    expect(fileStore.upload).not.toHaveBeenCalled();
+    expect(() => uploader.createUpload(task, file)).toThrow('at most 25 MB');
   });
 
   test('a failed upload leaves no document until a retry succeeds', async () => {
     const { task, uploader, fileStore, storedKeys, fetchAttachments } = await createUploader();
     fileStore.upload.mockRejectedValueOnce(new Error('Connection reset'));
-    await uploader.startUpload(task, FILE);
+    const upload = uploader.createUpload(task, FILE);
+    await expect(uploader.runUpload(upload)).rejects.toThrow('Connection reset');
     expect(await fetchAttachments()).toEqual([]);
 
-    await uploader.runUpload(uploader.store.getState().uploads[0]!);
+    await uploader.runUpload(upload);
     expect(await fetchAttachments()).toMatchObject([{ storage_key: [...storedKeys][0] }]);
   });
 
@@ -60,7 +60,7 @@ describe('on a device', () => {
     const { workspace, task, reference, device, uploader, storedKeys, fetchAttachments } =
       await createUploader();
     device.session.setOnline(false);
-    await uploader.startUpload(task, FILE);
+    await uploader.runUpload(uploader.createUpload(task, FILE));
     await workspace.admin.execute(workspace.id, 'task.delete', reference);
     expect(storedKeys.size).toBe(1);
 
@@ -71,17 +71,18 @@ describe('on a device', () => {
 
   test('a document that the device refuses leaves no file', async () => {
     const { task, reference, device, uploader, storedKeys } = await createUploader();
-    const upload = uploader.startUpload(task, FILE);
+    const completion = uploader.runUpload(uploader.createUpload(task, FILE));
     device.commands.dispatch('task.delete', reference);
-    await expect(upload).rejects.toThrow('This task was deleted');
+    await expect(completion).rejects.toThrow('This task was deleted');
     expect(storedKeys.size).toBe(0);
   });
 
   test('a canceled upload leaves no document and no file', async () => {
     const { task, uploader, storedKeys, fetchAttachments } = await createUploader();
-    const upload = uploader.startUpload(task, FILE);
-    uploader.discardUpload(uploader.store.getState().uploads[0]!.id);
-    await upload;
+    const upload = uploader.createUpload(task, FILE);
+    const completion = uploader.runUpload(upload);
+    uploader.discardUpload(upload.id);
+    await completion;
     expect(await fetchAttachments()).toEqual([]);
     expect(storedKeys.size).toBe(0);
   });
@@ -89,15 +90,15 @@ describe('on a device', () => {
   test('an upload completes after the user opens another workspace', async () => {
     const { workspace, task, device, uploader, fetchAttachments } = await createUploader();
     const otherWorkspace = await createTestWorkspace({ admin: workspace.admin });
-    const upload = uploader.startUpload(task, FILE);
+    const completion = uploader.runUpload(uploader.createUpload(task, FILE));
     device.session.openWorkspace(otherWorkspace.id);
-    await upload;
+    await completion;
     expect(await fetchAttachments()).toHaveLength(1);
   });
 
   test('deleting a task removes its files', async () => {
     const { task, reference, device, uploader, storedKeys } = await createUploader();
-    await uploader.startUpload(task, FILE);
+    await uploader.runUpload(uploader.createUpload(task, FILE));
     await device.commands.execute('task.delete', reference);
     expect(storedKeys.size).toBe(0);
   });

@@ -64,7 +64,7 @@ export const AttachmentRow = memo(function AttachmentRow({
     >
       {file.errorMessage !== undefined && (
         <Text variant="caption" color="warning">
-          {file.errorMessage}. Tap to try again.
+          {file.errorMessage}. Tap to retry.
         </Text>
       )}
     </ListRow>

@@ -10,11 +10,13 @@ import { useStore } from 'zustand';
 import { useServices } from '../../services/AppServices';
 import type { FilePicker, LocalFile } from '../../services/FilePicker';
 import type { FileStore } from '../../services/FileStore';
-import { getErrorMessage, showErrorToast } from '../../store/useCommands';
+import { getErrorMessage } from '../../store/useCommands';
 import { useIsOnline } from '../../store/useSession';
 import type { IconComponent } from '../../ui/Icon';
 import { InlineNotice } from '../../ui/InlineNotice';
+import { showToast } from '../../ui/showToast';
 import { SourceButton } from './SourceButton';
+import type { Upload } from './Uploader';
 import { UploadRow } from './UploadRow';
 import { useUploader } from './useUploader';
 
@@ -69,11 +71,18 @@ export function UploadPanel({ task, fileStore }: UploadPanelProps): ReactElement
       .pickFile(filePicker)
       .catch(() => setNotice({ message: source.failureMessage }));
     if (!file) return;
-    await uploader
-      .startUpload(task, file)
-      .catch(error =>
-        setNotice({ title: `${file.name} was not attached`, message: getErrorMessage(error) }),
-      );
+    try {
+      runUpload(uploader.createUpload(task, file));
+    } catch (error) {
+      setNotice({ title: `${file.name} was not attached`, message: getErrorMessage(error) });
+    }
+  }
+
+  /** Reports an error in a toast, because the user may have left this screen by then. */
+  function runUpload(upload: Upload): void {
+    uploader.runUpload(upload).catch(error => {
+      showToast({ message: `${upload.file.name} was not attached. ${getErrorMessage(error)}` });
+    });
   }
 
   return (
@@ -103,7 +112,7 @@ export function UploadPanel({ task, fileStore }: UploadPanelProps): ReactElement
           <UploadRow
             key={upload.id}
             upload={upload}
-            onRetry={() => uploader.runUpload(upload).catch(showErrorToast)}
+            onRetry={() => runUpload(upload)}
             onDiscard={() => uploader.discardUpload(upload.id)}
           />
         ))}

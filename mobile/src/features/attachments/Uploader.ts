@@ -39,16 +39,16 @@ export class Uploader {
     private readonly fileStore: FileStore,
   ) {}
 
-  /** Rejects with a `Refusal` when the attachment is refused. A failed upload stays in `store`. */
-  async startUpload(task: Task, file: LocalFile): Promise<void> {
+  /** Adds an upload to `store`, or throws a `Refusal` when `file` or `task` is over a limit. */
+  createUpload(task: Task, file: LocalFile): Upload {
     parseInput(attachedFileSchema, getFileFields(file));
     requireAttachmentCapacity(task);
     const upload = { id: createUuid(), task, file, progress: 0, hasFailed: false };
     this.store.setState(({ uploads }) => ({ uploads: [upload, ...uploads] }));
-    await this.runUpload(upload);
+    return upload;
   }
 
-  /** Also retries a failed `upload`. It settles as `startUpload` does. */
+  /** Starts or retries `upload`. A `Refusal` discards it; after any other rejection it is failed. */
   async runUpload(upload: Upload): Promise<void> {
     const { id, task, file } = upload;
     const key = getStorageKey(task, id);
@@ -61,9 +61,12 @@ export class Uploader {
       else await this.createAttachment(upload, key);
       this.discardUpload(id);
     } catch (error) {
-      if (!(error instanceof Refusal)) return this.updateUpload(id, { hasFailed: true });
-      this.discardUpload(id);
-      await removeFiles(this.fileStore, [key]);
+      if (error instanceof Refusal) {
+        this.discardUpload(id);
+        await removeFiles(this.fileStore, [key]);
+      } else {
+        this.updateUpload(id, { hasFailed: true });
+      }
       throw error;
     }
   }

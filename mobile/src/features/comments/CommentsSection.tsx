@@ -31,7 +31,7 @@ export function CommentsSection({ task, isReadOnly }: TaskSectionProps): ReactEl
       {status === 'loading' && <LoadingState rowCount={1} />}
       {status !== 'loading' && comments.length === 0 && (
         <Text color="muted">
-          {isReadOnly ? 'No comments yet.' : 'No comments yet. Type @ to bring someone in.'}
+          {isReadOnly ? 'No comments yet.' : 'No comments yet. Write the first one.'}
         </Text>
       )}
       {comments.length > visibleCount && (

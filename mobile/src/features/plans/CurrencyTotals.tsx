@@ -5,32 +5,41 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../store/useRegion';
-import { StatTile } from '../../ui/StatTile';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
 
 interface CurrencyTotalsProps {
   totals: CurrencyTotal[];
 }
 
-/** A tile for each currency. A long amount widens its tile and moves the next to a new line. */
+/** A line for each currency, with its total and its number of plans. */
 export function CurrencyTotals({ totals }: CurrencyTotalsProps): ReactElement {
   const region = useRegion();
   return (
-    <View style={styles.tiles}>
+    <Card style={styles.card}>
       {totals.map(total => (
-        <View key={total.currency} style={styles.tile}>
-          <StatTile
-            icon={Wallet}
-            label={`Total in ${total.currency}`}
-            value={formatMoney(total, region)}
-            caption={formatCount(total.count, 'plan')}
-          />
+        <View
+          key={total.currency}
+          role="group"
+          aria-label={`Total in ${total.currency}`}
+          style={styles.row}
+        >
+          <IconTile icon={Wallet} />
+          <View style={styles.texts}>
+            <Text variant="overline" color="muted">
+              Total in {total.currency} · {formatCount(total.count, 'plan')}
+            </Text>
+            <Text variant="headline">{formatMoney(total, region)}</Text>
+          </View>
         </View>
       ))}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  card: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { WhoField } from './WhoField';
 const TEXT_PROMPTS = {
   what: 'What will be done?',
   why: 'Why does it matter?',
-  where: 'Where will it happen? A place, a channel or a tool.',
+  where: 'In which place, channel or tool?',
   how: 'How will it be done? List the steps.',
 };
 

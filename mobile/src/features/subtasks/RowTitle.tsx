@@ -32,5 +32,10 @@ export function RowTitle({ title, isDone, onPress }: RowTitleProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.md - 1 },
+  title: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md - 1,
+    paddingRight: spacing.md,
+  },
 });

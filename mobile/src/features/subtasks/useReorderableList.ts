@@ -1,5 +1,5 @@
 import { getNeighborsAt, type Neighbors } from '@tidelane/domain/ordering';
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import {
   useDerivedValue,
   useSharedValue,
@@ -47,8 +47,9 @@ export function useReorderableList(rows: { id: string }[]): ReorderableList {
     return current ? findDropIndex(current.heights, current.startIndex, translation.get()) : 0;
   });
 
-  return useMemo(() => {
+  const list = useMemo((): ReorderableList => {
     const heightsById = new Map<string, number>();
+    let isDragging = false;
     return {
       drag,
       translation,
@@ -56,11 +57,14 @@ export function useReorderableList(rows: { id: string }[]): ReorderableList {
       setRowHeight: (id, height) => heightsById.set(id, height),
       startDrag(startIndex) {
         drag.set({ startIndex, heights: rowsRef.current.map(row => heightsById.get(row.id) ?? 0) });
+        isDragging = true;
         setDragActive(true);
       },
       endDrag() {
-        drag.set(null);
         translation.set(0);
+        if (!isDragging) return;
+        drag.set(null);
+        isDragging = false;
         setDragActive(false);
       },
       getNeighbors(id, index) {
@@ -69,4 +73,9 @@ export function useReorderableList(rows: { id: string }[]): ReorderableList {
       },
     };
   }, [drag, translation, dropIndex]);
+
+  // A row that another user adds or deletes invalidates the indexes of a drag in progress.
+  useEffect(() => list.endDrag, [list, rows.length]);
+
+  return list;
 }
