@@ -58,6 +58,15 @@ test('a gap below 1e-6 renumbers the column from 1', () => {
   ]);
 });
 
+test('100 cards that are dropped into the same gap keep their order', () => {
+  const titles = range(100).map(index => `Card ${index}`);
+  const board = createBoard(['A', 'B', ...titles]);
+
+  titles.forEach(title => moveToIndex(board, title, 'To Do', 1));
+
+  expect(board.listTitles('To Do')).toEqual(['A', ...titles.reverse(), 'B']);
+});
+
 test('a drop between cards that have hidden cards between them ties with none', () => {
   const board = createBoard(['A', 'x', 'B', 'y', 'C']);
 
