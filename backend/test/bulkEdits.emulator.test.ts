@@ -221,7 +221,7 @@ describe('task.bulk_archive', () => {
     const tasks = await addTasks(['A']);
     await deleteTask(tasks[0]!);
 
-    await setArchived(tasks, false);
+    await expect(setArchived(tasks, false)).rejects.toThrow('These tasks were deleted');
 
     expect(await fetchTitles('To Do')).toEqual([]);
   });

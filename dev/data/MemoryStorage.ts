@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@tidelane/sync/storage/KeyValueStorage';
 
 /** A device's AsyncStorage for tests that run in Node. */
 export class MemoryStorage implements KeyValueStorage {
-  readonly values = new Map<string, string>();
+  values = new Map<string, string>();
 
   /** While true, every write fails as on a full disk. */
   isFull = false;

@@ -16,9 +16,11 @@ import type { TaskReference } from '@tidelane/domain/tasks/requireTask';
 import { insertWorkspace } from '@tidelane/domain/workspaces/insertWorkspace';
 import { requireWorkspace } from '@tidelane/domain/workspaces/requireWorkspace';
 
-const ADMIN_ID = 'ana';
-
 type Database = Map<Collection, Map<string, object>>;
+
+export function getMemoryEmail(userId: string): string {
+  return `${userId}@tidelane.test`;
+}
 
 /** Runs commands as the server does, in memory and on a settable clock. It runs no jobs. */
 export class MemoryWorkspace {
@@ -34,17 +36,18 @@ export class MemoryWorkspace {
   constructor(
     public now: Instant,
     readonly database: Database = new Map(),
+    private readonly adminId = 'ana',
   ) {
-    this.runSeed(ADMIN_ID, context => insertWorkspace(context, 'Northlight Studio'));
+    this.runSeed(adminId, context => insertWorkspace(context, 'Northlight Studio'));
   }
 
   execute<Type extends CommandType>(
     type: Type,
     payload: CommandPayload<Type>,
-    { userId = ADMIN_ID, issuedAt = this.now } = {},
+    { userId = this.adminId, issuedAt = this.now } = {},
   ): void {
     const command = { id: randomUUID(), type, workspace_id: this.id, issued_at: issuedAt, payload };
-    const account = { id: userId, email: `${userId}@tidelane.test`, isEmailVerified: true };
+    const account = { id: userId, email: getMemoryEmail(userId), isEmailVerified: true };
     const environment = { reader: this.reader, account, now: this.now, isServer: true };
     this.commitTransaction(applyCommand(parseCommand(command), environment).transaction);
   }
@@ -80,7 +83,8 @@ export class MemoryWorkspace {
     return [...this.getTable(collection).values()];
   }
 
-  private runSeed(actorId: string, logic: (context: WriteContext) => unknown): void {
+  /** Runs domain logic as `actorId` without a command, its checks or its reactions. */
+  runSeed(actorId: string, logic: (context: WriteContext) => unknown): void {
     this.execute(
       'profile.create',
       { display_name: actorId, avatar_url: null, time_zone: 'UTC' },

@@ -80,14 +80,27 @@ export class TestDevice {
   async restart({ isOnline = true } = {}): Promise<void> {
     this.session.stop();
     await this.session.flushSaves();
-    this.session = this.createSession();
-    this.session.setOnline(isOnline);
-    await this.session.start();
+    await this.startSession(isOnline);
+  }
+
+  /** Like `restart`, but loses whatever the app has not written to storage yet. */
+  async crashAndRestart({ isOnline = true } = {}): Promise<void> {
+    const savedValues = new Map(this.storage.values);
+    this.session.stop();
+    await this.session.flushSaves();
+    this.storage.values = savedValues;
+    await this.startSession(isOnline);
   }
 
   async dispose(): Promise<void> {
     this.session.stop();
     await deleteApp(this.firebase.auth.app);
+  }
+
+  private startSession(isOnline: boolean): Promise<void> {
+    this.session = this.createSession();
+    this.session.setOnline(isOnline);
+    return this.session.start();
   }
 
   private createSession(): Session {

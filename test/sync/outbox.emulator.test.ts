@@ -1,5 +1,6 @@
 import { RETENTION_MS } from '@tidelane/domain/limits';
 import { getEditBase } from '@tidelane/domain/taskEdits/editBase';
+import { randomUUID } from 'node:crypto';
 import { disposeTestDevices } from '../../dev/data/testDevice';
 import { createBoardOnDevice } from './createBoardOnDevice';
 
@@ -188,4 +189,18 @@ test("erasing the device's data leaves no key behind", async () => {
   dispatchMove('Done');
   await device.session.eraseDeviceData();
   expect(await device.storage.getAllKeys()).toEqual([]);
+});
+
+test('a repeated create does not keep a document that was deleted in the meantime', async () => {
+  const { workspace, device, listOutboxEntries } = await createBoardOnDevice();
+  const id = randomUUID();
+  device.session.setOnline(false);
+  device.commands.dispatch('label.create', { id, name: 'Design', color: '#8B5CF6' });
+  await workspace.admin.sendCommands([listOutboxEntries()[0].command]);
+  await workspace.admin.execute(workspace.id, 'label.delete', { id });
+
+  device.session.setOnline(true);
+  await device.commands.waitUntilSent();
+
+  await expect(device.waitForTables(tables => !tables.labels.has(id))).resolves.toBeUndefined();
 });

@@ -80,3 +80,10 @@ test('a pending write of another workspace is not shown', () => {
   store.setPendingWrites([{ ...moveWrite, kind: 'create', fields: storedTask }]);
   expect(getTask(store)).toBeUndefined();
 });
+
+test('a late reply does not restore a document that the listener has removed', () => {
+  const store = createStore();
+  store.mergeDocuments('tasks', [], [key.id]);
+  receiveReply(store, { ...moveWrite, kind: 'create', fields: storedTask }, storedTask.revision);
+  expect(getTask(store)).toBeUndefined();
+});

@@ -8,7 +8,7 @@ import {
   type Collection,
   type Documents,
 } from '@tidelane/domain/model/collections';
-import { isEqual, uniq } from 'es-toolkit';
+import { compact, isEqual, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 /** The documents by collection and id. A table or document is replaced only when it changes. */
@@ -46,6 +46,10 @@ export class DocumentStore {
     return this.confirmed[collection] as Map<string, Documents[C]>;
   }
 
+  hasPendingWrite(collection: Collection, id: string): boolean {
+    return this.pendingWrites.some(write => write.collection === collection && write.key.id === id);
+  }
+
   subscribeToConfirmed(listener: ConfirmedListener): () => void {
     this.confirmedListeners.add(listener);
     return () => this.confirmedListeners.delete(listener);
@@ -60,10 +64,9 @@ export class DocumentStore {
     const table = this.confirmed[collection];
     const changed = documents.filter(document => this.isNewer(collection, document));
     changed.forEach(document => table.set(document.id, document));
-    const changedIds = [
-      ...changed.map(({ id }) => id),
-      ...removedIds.filter(id => table.delete(id)),
-    ];
+    const removed = compact(removedIds.map(id => table.get(id)));
+    removed.forEach(({ id, revision }) => this.removeConfirmed(collection, id, revision));
+    const changedIds = [...changed, ...removed].map(({ id }) => id);
     if (changedIds.length === 0) return;
     this.markChanged(collection, changedIds);
     this.publishTables();
@@ -76,13 +79,11 @@ export class DocumentStore {
   confirmWrites(writes: Write[], revision: number): void {
     for (const write of writes.filter(candidate => this.isInScope(candidate))) {
       const { collection, key } = write;
+      if (this.getKnownRevision(collection, key.id) >= revision) continue;
       const table = this.confirmed[collection];
-      const current = table.get(key.id);
-      if (current && current.revision >= revision) continue;
-      const written = applyWrite(current, write);
+      const written = applyWrite(table.get(key.id), write);
       if (written) table.set(key.id, { ...written, revision });
-      else table.delete(key.id);
-      if (write.kind === 'delete') this.deletionRevisions.set(`${collection}/${key.id}`, revision);
+      if (write.kind === 'delete') this.removeConfirmed(collection, key.id, revision);
       this.markChanged(collection, [key.id]);
     }
   }
@@ -108,9 +109,18 @@ export class DocumentStore {
 
   private isNewer(collection: Collection, document: BaseDocument): boolean {
     const current = this.confirmed[collection].get(document.id);
-    const knownRevision =
-      current?.revision ?? this.deletionRevisions.get(`${collection}/${document.id}`) ?? 0;
+    const knownRevision = this.getKnownRevision(collection, document.id);
     return document.revision >= knownRevision && !isEqual(current, document);
+  }
+
+  private getKnownRevision(collection: Collection, id: string): number {
+    const current = this.confirmed[collection].get(id);
+    return current?.revision ?? this.deletionRevisions.get(`${collection}/${id}`) ?? 0;
+  }
+
+  private removeConfirmed(collection: Collection, id: string, revision: number): void {
+    this.confirmed[collection].delete(id);
+    this.deletionRevisions.set(`${collection}/${id}`, revision);
   }
 
   private isInScope({ collection, key }: Write): boolean {

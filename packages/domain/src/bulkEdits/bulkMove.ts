@@ -65,6 +65,7 @@ export const undoBulkMoveCommand = defineCommand({
   permission: 'edit_tasks',
   summary: 'Move cards back',
   apply(context, { project_id, column_id, move_id, origins }): void {
+    requireColumn(context, { project_id, column_id });
     const taskIds = origins.map(origin => origin.task_id);
     const tasksById = findProjectTasks(context, project_id, taskIds);
     const completions = readCompletions(context, move_id);

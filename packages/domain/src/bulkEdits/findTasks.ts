@@ -7,7 +7,7 @@ import type { TaskReference } from '../tasks/requireTask';
 
 /**
  * Returns the tasks of `references` by id, in their order, without the deleted ones. Refuses a
- * repeated task and a task of an archived project.
+ * repeated task, a task of an archived project, and `references` of which no task exists.
  */
 export function findTasks(context: WriteContext, references: TaskReference[]): Map<string, Task> {
   const { transaction, workspaceId: workspace_id } = context;
@@ -27,6 +27,7 @@ export function findTasks(context: WriteContext, references: TaskReference[]): M
     .filter(({ project_id }) => projectIds.has(project_id))
     .map(({ project_id, task_id }) => ({ workspace_id, project_id, id: task_id }));
   const tasks = compact(transaction.getMany('tasks', taskKeys)).filter(task => !task.deleted);
+  if (tasks.length === 0) throw new Refusal('not_found', 'These tasks were deleted');
   return new Map(tasks.map(task => [task.id, task]));
 }
 

@@ -1,12 +1,15 @@
 import { evaluateQuery, type Query } from '@tidelane/domain/data/query';
 import type { Collection, Documents } from '@tidelane/domain/model/collections';
-import { difference, throttle } from 'es-toolkit';
+import { debounce, difference, throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { DocumentStore } from '../DocumentStore';
 import type { ListenerUpdate, UpdateHandler } from '../remote/listeners';
 import type { SavedCopy } from '../storage/SavedCopy';
 
 const SAVE_INTERVAL_MS = 200;
+
+/** How long the listener has to deliver a document that a command's reply has confirmed. */
+const DELIVERY_TIMEOUT_MS = 3_000;
 
 /** `saved`: the device's copy is showing. `synced`: the server has answered. */
 export type WatchStatus = 'loading' | 'saved' | 'synced';
@@ -29,10 +32,15 @@ export class Watch<C extends Collection = Collection> {
   readonly restored: Promise<void>;
 
   private readonly savedName: string;
-  private readonly cleanups: (() => void)[] = [];
   private readonly scheduleSave = throttle(() => this.saveResult(), SAVE_INTERVAL_MS, {
     edges: ['trailing'],
   });
+  private readonly scheduleDeliveryCheck = debounce(
+    () => this.checkDelivery(),
+    DELIVERY_TIMEOUT_MS,
+  );
+  private unsubscribeFromServer: (() => void) | undefined;
+  private unsubscribeFromStore: (() => void) | undefined;
   private resultIds = new Set<string>();
   private isStopped = false;
 
@@ -54,11 +62,13 @@ export class Watch<C extends Collection = Collection> {
   stop(): void {
     this.isStopped = true;
     this.flushSave();
-    this.cleanups.forEach(cleanUp => cleanUp());
+    this.scheduleDeliveryCheck.cancel();
+    this.unsubscribeFromServer?.();
+    this.unsubscribeFromStore?.();
   }
 
   private async startWatching(): Promise<void> {
-    const { documents, savedCopy, query, listen } = this.options;
+    const { documents, savedCopy, query } = this.options;
     const saved = await savedCopy.readDocuments<Documents[C]>(this.savedName);
     if (this.isStopped) return;
     if (saved) {
@@ -69,13 +79,24 @@ export class Watch<C extends Collection = Collection> {
       );
       this.status.setState('saved');
     }
-    this.resultIds = new Set(this.listConfirmed().map(({ id }) => id));
-    this.cleanups.push(
-      listen(update => this.applyUpdate(update)),
-      documents.subscribeToConfirmed(collection => {
-        if (collection === query.collection) this.scheduleSave();
-      }),
-    );
+    this.restartListener();
+    this.unsubscribeFromStore = documents.subscribeToConfirmed(collection => {
+      if (collection !== query.collection) return;
+      this.scheduleSave();
+      this.scheduleDeliveryCheck();
+    });
+  }
+
+  /** The new listener's first server result removes every stored document that it lacks. */
+  private restartListener(): void {
+    this.unsubscribeFromServer?.();
+    this.listConfirmed().forEach(({ id }) => this.resultIds.add(id));
+    this.unsubscribeFromServer = this.options.listen(update => this.applyUpdate(update));
+  }
+
+  /** A listener reports nothing for a document that was created and deleted between two results. */
+  private checkDelivery(): void {
+    if (this.listConfirmed().some(({ id }) => !this.resultIds.has(id))) this.restartListener();
   }
 
   private applyUpdate({ changed, ids, isFromServer }: ListenerUpdate<C>): void {

@@ -77,7 +77,9 @@ export class SavedTasks {
     const chunks = new Map([...this.staleChunkNames].map(name => [name, [] as Task[]]));
     this.staleChunkNames.clear();
     for (const task of this.documents.getConfirmed('tasks').values()) {
-      if (!task.archived) chunks.get(getChunkName(task.id))?.push(task);
+      // Without the archived task, its pending create would show it again after a restart.
+      if (task.archived && !this.documents.hasPendingWrite('tasks', task.id)) continue;
+      chunks.get(getChunkName(task.id))?.push(task);
     }
     const isSaved = await this.savedCopy.writeValues({
       ...Object.fromEntries(chunks),
