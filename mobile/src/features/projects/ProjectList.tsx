@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { isImportUnfinished } from '@tidelane/domain/importing/importProgress';
 import type { Project } from '@tidelane/domain/model/project';
 import { chunk } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { Grid } from '../../ui/Grid';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { useContentInsets } from '../../ui/useContentInsets';
 import { useLayout } from '../../ui/useLayout';
+import { UnfinishedImportCard } from '../importing/UnfinishedImportCard';
 import { DueStats } from './DueStats';
 import { ProjectCard } from './ProjectCard';
 
@@ -62,9 +64,13 @@ export function ProjectList({
             />
           ) : (
             <Grid tabletColumnCount={TABLET_COLUMN_COUNT}>
-              {row.map(project => (
-                <ProjectCard key={project.id} project={project} />
-              ))}
+              {row.map(project =>
+                isImportUnfinished(project) ? (
+                  <UnfinishedImportCard key={project.id} project={project} />
+                ) : (
+                  <ProjectCard key={project.id} project={project} />
+                ),
+              )}
             </Grid>
           )}
         </View>

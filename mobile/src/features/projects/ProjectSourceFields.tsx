@@ -1,3 +1,4 @@
+import { isImportUnfinished } from '@tidelane/domain/importing/importProgress';
 import type { ReactElement } from 'react';
 import { selectProjectColumns, selectProjects } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
@@ -20,7 +21,7 @@ export function ProjectSourceFields({
   source,
   onChange,
 }: ProjectSourceFieldsProps): ReactElement | null {
-  const projects = useDocuments(selectProjects);
+  const projects = useDocuments(selectProjects).filter(project => !isImportUnfinished(project));
   const columns = useDocuments(tables => selectProjectColumns(tables, source.projectId ?? ''));
   if (projects.length === 0) return null;
 

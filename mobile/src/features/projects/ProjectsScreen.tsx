@@ -1,3 +1,4 @@
+import { isImportUnfinished } from '@tidelane/domain/importing/importProgress';
 import { partition } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -16,7 +17,10 @@ import { ProjectList } from './ProjectList';
 export function ProjectsScreen(): ReactElement {
   const { isStructureLoaded } = useWorkspaceStatus();
   const projects = useDocuments(selectProjects);
-  const [archivedProjects, activeProjects] = partition(projects, project => project.archived);
+  const [archivedProjects, activeProjects] = partition(
+    projects,
+    project => project.archived && !isImportUnfinished(project),
+  );
   const [isCreating, setIsCreating] = useState(false);
   const createAction = usePermission('manage_projects')
     ? { label: 'New project', icon: Plus, onPress: (): void => setIsCreating(true) }

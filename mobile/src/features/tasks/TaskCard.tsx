@@ -1,3 +1,4 @@
+import type { Label } from '@tidelane/domain/model/label';
 import type { Task } from '@tidelane/domain/model/task';
 import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
@@ -15,6 +16,8 @@ const MAX_LABEL_COUNT = 3;
 
 interface TaskCardProps {
   task: Task;
+  /** Replaces the labels of `task.label_ids`, for a task whose labels are not saved yet. */
+  draftLabels?: Pick<Label, 'name' | 'color'>[];
   /** For lists that mix projects. */
   isProjectShown?: boolean;
   /** Keeps the pills clear of a button that the caller lays over the top right corner. */
@@ -24,12 +27,13 @@ interface TaskCardProps {
 /** The face of a task. It holds no control: the caller makes it pressable or draggable. */
 export const TaskCard = memo(function TaskCard({
   task,
+  draftLabels,
   isProjectShown = false,
   hasCornerButton = false,
 }: TaskCardProps): ReactElement {
   const styles = useStyles();
   const labelsById = useDocuments(tables => tables.labels);
-  const labels = compact(task.label_ids.map(id => labelsById.get(id)));
+  const labels = draftLabels ?? compact(task.label_ids.map(id => labelsById.get(id)));
 
   return (
     <View style={styles.card}>

@@ -8,7 +8,7 @@ import type { Documents } from '../model/collections';
 import type { Column } from '../model/column';
 import { comparePositions } from '../ordering';
 import { getInitialColumnId, insertProject, projectFieldsSchema } from '../projects/insertProject';
-import { requireProject } from '../projects/requireProject';
+import { requireCompleteProject } from '../projects/requireProject';
 import { idSchema } from '../schemas';
 import { copyItems, copyPlans, copySubtasks, type TargetResolver } from './copyDocuments';
 import { copyProjectTasks, type TargetColumns } from './copyProjectTasks';
@@ -104,7 +104,7 @@ export const copyProject = defineCommand({
   summary: 'Create a project from a copy',
   getTypedText: payload => payload.name,
   apply(context, { project_id, source_project_id, include_tasks, ...fields }): void {
-    requireProject(context, source_project_id);
+    requireCompleteProject(context, source_project_id);
     const columns = listColumns(context, source_project_id);
     insertProject(context, project_id, fields, columns);
     if (!include_tasks) return;

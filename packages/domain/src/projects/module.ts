@@ -9,7 +9,7 @@ import { idSchema } from '../schemas';
 import { matchClientName } from './clients';
 import { DEFAULT_COLUMNS, insertProject, projectFieldsSchema } from './insertProject';
 import { queryProjects } from './projectQueries';
-import { requireActiveProject, requireProject } from './requireProject';
+import { requireActiveProject, requireCompleteProject, requireProject } from './requireProject';
 
 const createProject = defineCommand({
   schema: projectFieldsSchema.extend({ project_id: idSchema }),
@@ -43,7 +43,9 @@ const setProjectArchived = defineCommand({
   permission: 'manage_projects',
   summary: 'Archive or restore a project',
   apply(context, { project_id, archived }): void {
-    context.transaction.update('projects', requireProject(context, project_id), { archived });
+    context.transaction.update('projects', requireCompleteProject(context, project_id), {
+      archived,
+    });
   },
 });
 

@@ -1,5 +1,6 @@
 import type { WriteContext } from '../commands/context';
 import { Refusal } from '../commands/Refusal';
+import { isImportUnfinished } from '../importing/importProgress';
 import type { Project } from '../model/project';
 
 export function requireProject(context: WriteContext, projectId: string): Project {
@@ -8,6 +9,15 @@ export function requireProject(context: WriteContext, projectId: string): Projec
     id: projectId,
   });
   if (!project || project.deleted) throw new Refusal('not_found', 'This project was deleted');
+  return project;
+}
+
+/** Also refuses a project whose import is unfinished. */
+export function requireCompleteProject(context: WriteContext, projectId: string): Project {
+  const project = requireProject(context, projectId);
+  if (isImportUnfinished(project)) {
+    throw new Refusal('forbidden', 'The import of this project is not finished');
+  }
   return project;
 }
 
