@@ -7,7 +7,7 @@ export interface Point {
   y: number;
 }
 
-export interface PointerDriver {
+interface PointerDriver {
   pressAt(point: Point): Promise<void>;
   moveTo(point: Point): Promise<void>;
   release(): Promise<void>;

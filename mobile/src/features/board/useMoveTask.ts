@@ -13,7 +13,7 @@ import { useSession } from '../../store/useSession';
 import { showToast } from '../../ui/showToast';
 import { selectTasksByColumn } from './boardSelectors';
 
-export type MoveTask = (task: Task, target: MoveTarget) => void;
+type MoveTask = (task: Task, target: MoveTarget) => void;
 
 /** Returns the stable function that moves a card, says where it went and offers Undo. */
 export function useMoveTask(): MoveTask {

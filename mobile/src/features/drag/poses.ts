@@ -1,7 +1,7 @@
 import type { Point } from './dragTypes';
 
 /** A lifted item's appearance. `x` and `y` are its translation from where it was lifted. */
-export interface Pose extends Point {
+interface Pose extends Point {
   scale: number;
   degrees: number;
   opacity: number;

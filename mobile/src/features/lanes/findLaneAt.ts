@@ -3,7 +3,7 @@ import { findSpanAt, type IndexedSpan, type Span } from '../drag/slots';
 import { countCardRows, type Lane } from './laneRows';
 
 /** A lane's list rows, from its header to its last row of cards. */
-export interface LaneRange {
+interface LaneRange {
   assigneeId: AssigneeId;
   headerIndex: number;
   lastIndex: number;

@@ -10,7 +10,7 @@ export interface LaneCard {
   assigneeId: AssigneeId;
 }
 
-export interface LaneActions {
+interface LaneActions {
   isReadOnly: boolean;
   openTask(task: Task): void;
   liftCard: LiftItem<LaneCard>;
