@@ -2,7 +2,7 @@ import { encodeMention } from '../comments/mentions';
 import { getCommentExcerpt } from './getCommentExcerpt';
 
 function getExcerptBody(body: string) {
-  return getCommentExcerpt({ body, mention_ids: ['jo'] }).body;
+  return getCommentExcerpt({ body, mention_ids: ['jo'] }, 'jo').body;
 }
 
 test('keeps a body of 240 characters whole', () => {

@@ -1,3 +1,5 @@
+import { intersection } from 'es-toolkit';
+import { listMentionedIds } from '../comments/mentions';
 import type { Comment } from '../model/comment';
 
 const MAX_EXCERPT_LENGTH = 240;
@@ -5,10 +7,17 @@ const PARTIAL_MENTION_PATTERN = /<(@[\w-]*)?$/;
 
 type CommentContent = Pick<Comment, 'body' | 'mention_ids'>;
 
+/** Keeps the mentions in the excerpt and that of `recipientId`, which bounds a notification's size. */
+export function getCommentExcerpt(comment: CommentContent, recipientId: string): CommentContent {
+  const body = truncateBody(comment.body);
+  const keptIds = [recipientId, ...listMentionedIds(body)];
+  return { body, mention_ids: intersection(comment.mention_ids, keptIds) };
+}
+
 /** Shortens `body` without splitting a mention or a surrogate pair. */
-export function getCommentExcerpt({ body, mention_ids }: CommentContent): CommentContent {
+function truncateBody(body: string): string {
   const codePoints = [...body];
-  if (codePoints.length <= MAX_EXCERPT_LENGTH) return { body, mention_ids };
+  if (codePoints.length <= MAX_EXCERPT_LENGTH) return body;
   const prefix = codePoints.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return { body: `${prefix.replace(PARTIAL_MENTION_PATTERN, '')}…`, mention_ids };
+  return `${prefix.replace(PARTIAL_MENTION_PATTERN, '')}…`;
 }

@@ -35,16 +35,33 @@ function notifyOfCreation(context: WriteContext, comment: Comment): void {
 function notifyOfEdit(context: WriteContext, before: Comment, after: Comment): void {
   const { transaction, workspaceId } = context;
   const notifications = listNotifications(context, after);
-  const names = getMemberNames(transaction, workspaceId, [after.author_id, ...after.mention_ids]);
-  for (const notification of notifications) {
-    const user_names = { ...notification.payload.user_names, ...names };
-    transaction.update('notifications', notification, {
-      payload: { ...notification.payload, user_names, comment: getCommentExcerpt(after) },
-      named_user_ids: Object.keys(user_names),
-    });
-  }
+  const recipients = transaction.getMany(
+    'members',
+    notifications.map(({ user_id }) => ({ workspace_id: workspaceId, id: user_id })),
+  );
+  notifications.forEach((notification, index) => {
+    // A former member still reads their own notifications, and must not receive the new text.
+    if (recipients[index]) updateExcerpt(context, notification, after);
+    else transaction.delete('notifications', notification);
+  });
   const notifiedIds = [...before.mention_ids, ...notifications.map(({ user_id }) => user_id)];
   notifyRecipients(context, after, difference(after.mention_ids, notifiedIds));
+}
+
+function updateExcerpt(
+  { transaction, workspaceId }: WriteContext,
+  notification: Notification,
+  comment: Comment,
+): void {
+  const excerpt = getCommentExcerpt(comment, notification.user_id);
+  const user_names = {
+    ...notification.payload.user_names,
+    ...getMemberNames(transaction, workspaceId, [comment.author_id, ...excerpt.mention_ids]),
+  };
+  transaction.update('notifications', notification, {
+    payload: { ...notification.payload, user_names, comment: excerpt },
+    named_user_ids: Object.keys(user_names),
+  });
 }
 
 function deleteNotifications(context: WriteContext, comment: Comment): void {
@@ -69,9 +86,12 @@ function notifyRecipients(context: WriteContext, comment: Comment, recipientIds:
     actorId: context.actorId,
     tasks: [getCommentedTask(context, comment)],
     commentId: comment.id,
-    details: { comment: getCommentExcerpt(comment) },
   };
-  const events = recipientIds.map(recipientId => ({ ...event, recipientId }));
+  const events = recipientIds.map(recipientId => ({
+    ...event,
+    recipientId,
+    details: { comment: getCommentExcerpt(comment, recipientId) },
+  }));
   notifyMembers(context.transaction, events, context.now);
 }
 
