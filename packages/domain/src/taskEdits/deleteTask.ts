@@ -1,4 +1,3 @@
-import { listRemovedFiles, type RemovedFiles } from '../attachments/removedFiles';
 import type { WriteContext } from '../commands/context';
 import type { JobDefinition } from '../commands/definitions';
 import { deletePage, enqueueJob } from '../commands/jobs';
@@ -31,7 +30,7 @@ export const purgeTaskJob: JobDefinition<TaskReference> = {
 };
 
 /** Replaces `task` with its tombstone, and deletes its content in a job. */
-export function deleteTask(context: WriteContext, task: Task): RemovedFiles {
+export function deleteTask(context: WriteContext, task: Task): void {
   context.transaction.update('tasks', task, {
     ...DEFAULT_TASK_FIELDS,
     ...NOT_COMPLETED,
@@ -43,5 +42,4 @@ export function deleteTask(context: WriteContext, task: Task): RemovedFiles {
     attachment_count: 0,
   });
   enqueueJob(context, purgeTaskJob, getTaskReference(task));
-  return listRemovedFiles(context, queryByTask('attachments', task));
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/recordActivity';
-import type { RemovedFiles } from '../attachments/removedFiles';
+import { listRemovedFiles, type RemovedFiles } from '../attachments/removedFiles';
 import { defineCommand, type FeatureModule } from '../commands/definitions';
+import { queryByTask } from '../data/scopeQueries';
 import { idSchema } from '../schemas';
 import { requireTask, taskReferenceSchema } from '../tasks/requireTask';
 import { deleteTask, purgeTaskJob } from './deleteTask';
@@ -43,7 +44,9 @@ const deleteTaskCommand = defineCommand({
   permission: 'edit_tasks',
   summary: 'Delete a task',
   apply(context, payload): RemovedFiles {
-    return deleteTask(context, requireTask(context, payload));
+    const task = requireTask(context, payload);
+    deleteTask(context, task);
+    return listRemovedFiles(context, queryByTask('attachments', task));
   },
 });
 

@@ -8,11 +8,11 @@ export interface Progress {
   fraction: number;
 }
 
-export function isOpen(task: Task): boolean {
+export function isOpen(task: Pick<Task, 'completed_at'>): boolean {
   return task.completed_at === null;
 }
 
-export function isOverdue(task: Task, today: Day): boolean {
+export function isOverdue(task: Pick<Task, 'completed_at' | 'due_date'>, today: Day): boolean {
   return isOpen(task) && task.due_date !== null && task.due_date < today;
 }
 

@@ -1,4 +1,4 @@
-import { compact, difference, pick } from 'es-toolkit';
+import { compact, difference, pick, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { WriteContext } from '../commands/context';
 import { requireWithinLimit } from '../commands/guards';
@@ -81,6 +81,22 @@ export function copyTaskFields(context: WriteContext, source: TaskFields): TaskF
     ...pick(source, ['title', 'description', 'priority', 'start_date', 'due_date', 'recurrence']),
     ...filterValidReferences(context, source),
   };
+}
+
+/** Reads what `tasks` refer to in one round trip per collection. Call it before writing many. */
+export function preloadReferences(
+  { transaction, workspaceId }: WriteContext,
+  tasks: Partial<References>[],
+): void {
+  const idsByCollection = [
+    ['members', tasks.flatMap(task => task.assignee_ids)],
+    ['labels', tasks.flatMap(task => task.label_ids)],
+    ['categories', tasks.map(task => task.category_id)],
+  ] as const;
+  for (const [collection, ids] of idsByCollection) {
+    const keys = uniq(compact(ids)).map(id => ({ workspace_id: workspaceId, id }));
+    transaction.getMany(collection, keys);
+  }
 }
 
 /** Keeps the assignable members, and the labels and the category that exist. */

@@ -1,7 +1,7 @@
 import { addDays, getWeekRange, listDays, type DayRange } from '../days';
 import type { Day } from '../model/base';
 import type { Task } from '../model/task';
-import { getTaskRange } from '../scheduling/taskRange';
+import { overlapsRange } from '../scheduling/timelineItems';
 import { isOverdue } from '../tasks/progress';
 
 /** A day that this many of one person's tasks cover is heavy. */
@@ -61,11 +61,6 @@ export function findHeavyDay(openTasks: readonly Task[], days: readonly Day[]): 
     const dayRange = { from: day, to: day };
     return openTasks.filter(task => overlapsRange(task, dayRange)).length >= HEAVY_TASK_COUNT;
   });
-}
-
-function overlapsRange(task: Task, { from, to }: DayRange): boolean {
-  const taskRange = getTaskRange(task);
-  return taskRange !== null && taskRange.from <= to && taskRange.to >= from;
 }
 
 /** Includes a task whose only date is a past start, which no other column would count. */
