@@ -1,4 +1,15 @@
-import { noop } from 'es-toolkit';
+import { exportProject } from '@tidelane/domain/exporting/exportProject';
+import { invariant } from 'es-toolkit';
+import { useUserLookup } from '../../store/useUserLookup';
+import { useExport } from './useExport';
 
-/** Returns the action that exports a project as CSV. */
-export const useProjectExport: (projectId: string) => () => void = () => noop;
+/** Returns the function that shares a project's tasks as a CSV file. */
+export function useProjectExport(projectId: string): () => void {
+  const getUser = useUserLookup();
+  const getUserName = (userId: string): string => getUser(userId).name;
+  return useExport((context, { projects, members, labels, categories }) => {
+    const project = projects.get(projectId);
+    invariant(project, `Project ${projectId} is not in the local copy`);
+    return exportProject(project, { members, labels, categories, getUserName }, context);
+  }).startExport;
+}

@@ -1,0 +1,48 @@
+import { FIELD_LABELS, FIELDS, type ColumnRole } from '@tidelane/domain/importing/table/fields';
+import type { TableColumn } from '@tidelane/domain/importing/table/layOutTable';
+import { spacing } from '@tidelane/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Select, type SelectOption } from '../../ui/Select';
+import { Text } from '../../ui/Text';
+
+const ROLE_OPTIONS: SelectOption<ColumnRole>[] = [
+  ...FIELDS.map(field => ({ value: field, label: FIELD_LABELS[field] })),
+  { value: 'extra', label: 'Add to description' },
+  { value: 'skip', label: 'Do not import' },
+];
+
+interface ColumnMappingRowProps {
+  column: TableColumn;
+  onChange(role: ColumnRole): void;
+}
+
+/** A column of the sheet with its first value, and the field that it fills. */
+export function ColumnMappingRow({ column, onChange }: ColumnMappingRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.source}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {column.name}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {column.sample}
+        </Text>
+      </View>
+      <Select
+        label={`${column.name} becomes`}
+        isLabelHidden
+        options={ROLE_OPTIONS}
+        value={column.role}
+        onChange={onChange}
+        style={styles.role}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  source: { flex: 2 },
+  role: { flex: 3 },
+});
