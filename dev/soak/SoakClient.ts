@@ -41,6 +41,7 @@ export class SoakClient {
 
   /** Issues commands until all clients together have issued `commandCount`. */
   async issueCommands(commandCount: number, signal: AbortSignal): Promise<void> {
+    this.lastLinkTime = Date.now();
     while (this.log.recordsById.size < commandCount && !signal.aborted) {
       if (this.canIssueCommands()) await this.issueBurst(commandCount - this.log.recordsById.size);
       await this.recoverStream();

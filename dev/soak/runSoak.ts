@@ -12,6 +12,7 @@ import { checkCommands } from './checkCommands';
 import { checkDocuments } from './checkDocuments';
 import { createClients } from './createClients';
 import { FaultyNetwork } from './FaultyNetwork';
+import { runRounds } from './runRounds';
 import { fetchServerState, type ServerState } from './serverState';
 import type { SoakSettings } from './settings';
 import type { SoakClient } from './SoakClient';
@@ -32,7 +33,7 @@ export async function runSoak(settings: SoakSettings, log: SoakLog): Promise<Che
   try {
     const clients = await createClients(settings, network, log);
     await Promise.all([
-      ...clients.map(client => client.issueCommands(commandCount, signal)),
+      runRounds(clients, settings, log, signal),
       hasFunctionsRestart && restartFunctionsHalfway(),
     ]);
     await drainOutboxes(clients, network, signal);

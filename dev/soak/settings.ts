@@ -7,6 +7,8 @@ export interface SoakSettings {
   commandCount: number;
   /** The Firestore emulator's coarse locks make concurrent transactions time out and retry. */
   maxConcurrentRequests: number;
+  /** The emulator evaluates every listener after every commit, so workspaces connect in rounds. */
+  maxOnlineWorkspaces: number;
   areReceiptsEnabled: boolean;
   /** Restarts the functions halfway. It disturbs every other user of the same emulators. */
   hasFunctionsRestart: boolean;
@@ -20,6 +22,7 @@ const environmentSchema = z.object({
   SOAK_CLIENTS: countSchema.default(20),
   SOAK_COMMANDS: countSchema.default(10_000),
   SOAK_CONCURRENCY: countSchema.default(1),
+  SOAK_ONLINE_WORKSPACES: countSchema.default(1),
   SOAK_RECEIPTS: z.enum(['on', 'off']).default('on'),
   SOAK_TIMEOUT_MINUTES: countSchema.default(30),
 });
@@ -32,6 +35,7 @@ export function readSettings(): SoakSettings {
     clientCount: data.SOAK_CLIENTS,
     commandCount: data.SOAK_COMMANDS,
     maxConcurrentRequests: data.SOAK_CONCURRENCY,
+    maxOnlineWorkspaces: data.SOAK_ONLINE_WORKSPACES,
     areReceiptsEnabled: data.SOAK_RECEIPTS === 'on',
     hasFunctionsRestart: true,
     timeoutMs: data.SOAK_TIMEOUT_MINUTES * 60_000,

@@ -7,6 +7,7 @@ const SETTINGS = {
   clientCount: 4,
   commandCount: 300,
   maxConcurrentRequests: 1,
+  maxOnlineWorkspaces: 1,
   areReceiptsEnabled: true,
   hasFunctionsRestart: false,
   timeoutMs: 180_000,
