@@ -5,8 +5,7 @@ import { getInitialColumnId } from '@tidelane/domain/projects/insertProject';
 import { getEditBase } from '@tidelane/domain/taskEdits/editBase';
 import { randomUUID } from 'node:crypto';
 import { getMemoryEmail, MemoryWorkspace } from '../../../dev/data/MemoryWorkspace';
-
-export const ENTRY_FIELDS = { day: '2026-03-02', duration_sec: 3600, note: 'Call', billable: true };
+import { ENTRY_FIELDS, IMPORT_FIELDS } from './payloadFields';
 
 /**
  * A workspace that `actorId` owns, with a second admin, built in memory by real commands.
@@ -94,6 +93,12 @@ export class CommandFixture {
   addTimer() {
     const reference = { ...this.project, entry_id: randomUUID() };
     this.workspace.execute('timer.start', { ...this.task, ...reference, utc_offset_min: 0 });
+    return reference;
+  }
+
+  addImport() {
+    const reference = { project_id: randomUUID() };
+    this.workspace.execute('import.start', { ...IMPORT_FIELDS, ...reference });
     return reference;
   }
 

@@ -1,23 +1,21 @@
 import type { CommandPayload, CommandType } from '@tidelane/domain/commands/registry';
 import { END_OF_LIST } from '@tidelane/domain/ordering';
 import { randomUUID } from 'node:crypto';
-import { ENTRY_FIELDS, type CommandFixture } from './CommandFixture';
+import type { CommandFixture } from './CommandFixture';
+import {
+  COLUMN_FIELDS,
+  ENTRY_FIELDS,
+  IMPORT_FIELDS,
+  IMPORT_RECORDS,
+  LABEL_FIELDS,
+  PROJECT_FIELDS,
+  TASK_FIELDS,
+} from './payloadFields';
 
 const ADMIN = ['admin'];
 const ADMIN_MEMBER = ['admin', 'member'];
 const ADMIN_MEMBER_VIEWER = ['admin', 'member', 'viewer'];
 const SIGNED_IN = ['admin', 'member', 'viewer', 'outsider'];
-
-const LABEL_FIELDS = { name: 'Design', color: '#0EA5E9' };
-const PROJECT_FIELDS = { name: 'Rebrand', color: '#0EA5E9', client_name: 'Harbor Coffee' };
-const COLUMN_FIELDS = { name: 'Review', is_done: true, wip_limit: 5 };
-const TASK_FIELDS = {
-  title: 'Brief',
-  description: 'One page',
-  priority: 'high',
-  start_date: '2026-03-02',
-  due_date: '2026-03-06',
-} as const;
 
 type CommandTable = {
   [Type in CommandType]: [
@@ -58,6 +56,11 @@ export const COMMAND_TABLE: CommandTable = {
   'project.update': [ADMIN, ({ project }) => ({ ...project, ...PROJECT_FIELDS })],
   'project.set_archived': [ADMIN, ({ project }) => ({ ...project, archived: true })],
   'project.delete': [ADMIN, ({ project }) => project],
+  'import.start': [ADMIN, () => ({ ...IMPORT_FIELDS, project_id: randomUUID() })],
+  'import.add_records': [
+    ADMIN,
+    fixture => ({ ...fixture.addImport(), offset: 0, records: IMPORT_RECORDS }),
+  ],
 
   'column.create': [
     ADMIN,

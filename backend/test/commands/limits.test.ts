@@ -1,3 +1,4 @@
+import { Refusal } from '@tidelane/domain/commands/Refusal';
 import { getInvitationId } from '@tidelane/domain/members/invitations';
 import { cloneDeep, range } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
@@ -5,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { getMemoryEmail } from '../../../dev/data/MemoryWorkspace';
 import { buildTableCommand } from './buildTableCommand';
 import { CommandFixture } from './CommandFixture';
+import { IMPORT_RECORDS } from './payloadFields';
 
 let fixture;
 
@@ -95,6 +97,20 @@ test('500 projects are accepted and one more is refused', () => {
 
 test('an attachment of exactly 25 MB is accepted', () => {
   expect(() => executeWithValue('attachment.create', 'size_bytes', 25 * 1024 * 1024)).not.toThrow();
+});
+
+describe('the limit of 10,000 imported tasks', () => {
+  function importTaskAt(position) {
+    executeWithValue('import.add_records', 'records', [{ ...IMPORT_RECORDS[0], position }]);
+  }
+
+  test('admits task 10,000', () => {
+    expect(() => importTaskAt(10_000)).not.toThrow();
+  });
+
+  test('refuses task 10,001', () => {
+    expect(() => importTaskAt(10_001)).toThrow(Refusal);
+  });
 });
 
 describe('the limit of 500 members', () => {

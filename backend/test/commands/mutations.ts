@@ -18,7 +18,7 @@ const ARBITRARIES_BY_TYPE = {
 type Mutation = (value: unknown) => fc.Arbitrary<unknown> | undefined;
 
 function getJsonType(value: unknown) {
-  // Every null in a valid input of these tests stands for an absent string.
+  // A field that is null in a valid input may accept a string, but no other replacement.
   if (value === null) return 'string';
   return Array.isArray(value) ? 'array' : typeof value;
 }
