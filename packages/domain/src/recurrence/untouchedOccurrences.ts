@@ -2,10 +2,10 @@ import { compact } from 'es-toolkit';
 import type { WriteContext } from '../commands/context';
 import { copyTaskContentJob } from '../copying/copySourceContent';
 import type { DocumentKey } from '../data/paths';
-import type { ProjectDocument } from '../model/base';
 import type { Task } from '../model/task';
 import { deleteTask } from '../taskEdits/deleteTask';
 import { isOpen } from '../tasks/progress';
+import { getTaskKey } from '../tasks/taskScope';
 
 const CONTENT_COLLECTIONS = [
   'subtasks',
@@ -25,9 +25,8 @@ export function markTouchedOccurrences(context: WriteContext): void {
     .listChanges('tasks')
     .filter(change => change.before)
     .map(change => change.key);
-  const parentTaskKeys = CONTENT_COLLECTIONS.flatMap(name => transaction.listChanges(name)).flatMap(
-    ({ after }) => (after ? [createTaskKey(after, after.task_id)] : []),
-  );
+  // A job only copies or purges content, so its parent tasks need not be read.
+  const parentTaskKeys = context.jobType ? [] : listParentTaskKeys(context);
   for (const task of findUntouchedTasks(context, [...updatedTaskKeys, ...parentTaskKeys])) {
     transaction.update('tasks', task, { is_untouched: false });
   }
@@ -37,17 +36,21 @@ export function markTouchedOccurrences(context: WriteContext): void {
 export function deleteUntouchedOccurrences(context: WriteContext): void {
   const occurrenceKeys = context.transaction.listChanges('tasks').flatMap(({ before, after }) => {
     const isReopened = before && after && !isOpen(before) && isOpen(after) && !after.archived;
-    return isReopened && after.next_task_id ? [createTaskKey(after, after.next_task_id)] : [];
+    return isReopened && after.next_task_id
+      ? [getTaskKey({ ...after, task_id: after.next_task_id })]
+      : [];
   });
   for (const task of findUntouchedTasks(context, occurrenceKeys)) deleteTask(context, task);
+}
+
+/** Lists the tasks whose content was created, updated or deleted. */
+function listParentTaskKeys({ transaction }: WriteContext): DocumentKey[] {
+  const changes = CONTENT_COLLECTIONS.flatMap(collection => transaction.listChanges(collection));
+  return compact(changes.map(({ before, after }) => after ?? before)).map(getTaskKey);
 }
 
 function findUntouchedTasks({ transaction }: WriteContext, keys: DocumentKey[]): Task[] {
   return compact(transaction.getMany('tasks', keys)).filter(
     task => task.is_untouched && !task.deleted,
   );
-}
-
-function createTaskKey({ workspace_id, project_id }: ProjectDocument, id: string): DocumentKey {
-  return { workspace_id, project_id, id };
 }
