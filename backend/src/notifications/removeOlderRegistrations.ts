@@ -2,7 +2,7 @@ import { queryTokenRegistrations } from '@tidelane/domain/notifications/notifica
 import { initial, sortBy } from 'es-toolkit';
 import { runDomainTransaction } from '../firestore/runDomainTransaction';
 
-/** Leaves `token` with the user who registered it last. */
+/** Deletes every registration of `token` except the latest. */
 export function removeOlderRegistrations(token: string): Promise<void> {
   return runDomainTransaction(transaction => {
     const registrations = transaction.query(queryTokenRegistrations(token));

@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { Day, Instant } from './model/base';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** An inclusive range of calendar days. */
 export interface DayRange {

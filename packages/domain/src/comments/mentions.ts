@@ -3,7 +3,7 @@ import type { Comment } from '../model/comment';
 
 const MENTION_PATTERN = /<@([A-Za-z0-9][\w-]{0,127})>/g;
 
-type CommentContent = Pick<Comment, 'body' | 'mention_ids'>;
+export type CommentContent = Pick<Comment, 'body' | 'mention_ids'>;
 
 export type BodySegment = { kind: 'text'; text: string } | { kind: 'mention'; userId: string };
 

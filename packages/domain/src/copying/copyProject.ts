@@ -9,6 +9,7 @@ import type { Column } from '../model/column';
 import { comparePositions } from '../ordering';
 import { getInitialColumnId, insertProject, projectFieldsSchema } from '../projects/insertProject';
 import { requireCompleteProject } from '../projects/requireProject';
+import { findFirstOpenColumn } from '../scheduling/findFirstOpenColumn';
 import { idSchema } from '../schemas';
 import { copyItems, copyPlans, copySubtasks, type TargetResolver } from './copyDocuments';
 import { copyProjectTasks, type TargetColumns } from './copyProjectTasks';
@@ -52,7 +53,7 @@ function findTargetColumns(context: WriteContext, copy: ProjectCopy): TargetColu
   const { target_project_id: id } = copy;
   const project = context.transaction.get('projects', { workspace_id: context.workspaceId, id });
   const columns = listColumns(context, id);
-  const first = columns.find(column => !column.is_done) ?? columns[0];
+  const first = findFirstOpenColumn(columns) ?? columns[0];
   if (!project || project.deleted || !first) return undefined;
 
   const bySourceId = new Map(

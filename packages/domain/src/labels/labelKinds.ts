@@ -11,7 +11,7 @@ interface LabelKind {
   maxCount: number;
   listIds(task: Task): string[];
   queryTasks(workspaceId: string, id: string): Query<'tasks'>;
-  /** Returns the fields that take `id` off `task`. */
+  /** Returns the fields that remove `id` from `task`. */
   getRemovalFields(task: Task, id: string): Partial<Task>;
 }
 

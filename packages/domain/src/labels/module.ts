@@ -51,7 +51,7 @@ function defineUpdateCommand(
   });
 }
 
-/** The document goes at once, so that no task can gain it while the job takes it off the others. */
+/** Deletes the document first, so that no task can add its id while the job removes that id. */
 function defineDeleteCommand(
   collection: LabelCollection,
 ): CommandDefinition<typeof deleteSchema, void> {

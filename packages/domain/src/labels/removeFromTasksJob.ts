@@ -4,8 +4,8 @@ import type { LabelCollection } from '../model/label';
 import { LABEL_KINDS } from './labelKinds';
 
 /**
- * Takes a deleted label or category off its tasks. It does not raise `version`, so that it never
- * makes a user's save conflict.
+ * Removes a deleted label or category from its tasks. It does not raise `version`, so that it
+ * never makes a user's save conflict.
  */
 export const removeFromTasksJob: JobDefinition<{ collection: LabelCollection; id: string }> = {
   type: 'label.remove_from_tasks',

@@ -3,13 +3,12 @@ import type { WriteContext } from '../commands/context';
 import { deriveId } from '../commands/deriveId';
 import { Refusal } from '../commands/Refusal';
 import type { NewDocument } from '../data/Transaction';
+import { DAY_MS } from '../days';
 import { LIMITS } from '../limits';
 import type { Instant } from '../model/base';
 import type { Invitation, Role } from '../model/member';
 import { requireWorkspace } from '../workspaces/requireWorkspace';
 import { querySentInvitations } from './memberQueries';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const INVITATION_LIFETIME_DAYS = 7;
 

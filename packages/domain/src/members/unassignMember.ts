@@ -7,7 +7,7 @@ import { editTask } from '../taskEdits/editTask';
 import { isOpen } from '../tasks/progress';
 import { queryOpenAssignedTasks } from './memberQueries';
 
-/** Takes a user off every open task. It stops early if the user becomes assignable again. */
+/** Unassigns `user_id` from every open task. It stops early if the user becomes assignable again. */
 export const unassignMemberJob: JobDefinition<{ user_id: string }> = {
   type: 'member.unassign',
   runStep(context, params) {

@@ -1,11 +1,8 @@
 import { intersection } from 'es-toolkit';
-import { listMentionedIds } from '../comments/mentions';
-import type { Comment } from '../model/comment';
+import { listMentionedIds, type CommentContent } from '../comments/mentions';
 
 const MAX_EXCERPT_LENGTH = 240;
 const PARTIAL_MENTION_PATTERN = /<(@[\w-]*)?$/;
-
-type CommentContent = Pick<Comment, 'body' | 'mention_ids'>;
 
 /** Keeps the mentions in the excerpt and that of `recipientId`, which bounds a notification's size. */
 export function getCommentExcerpt(comment: CommentContent, recipientId: string): CommentContent {

@@ -25,7 +25,7 @@ function listAddedIds(before: Task | undefined, after: Task): string[] {
   return difference(after.assignee_ids, before?.assignee_ids ?? []);
 }
 
-/** Leaves out an assignee whom the same command added, who gets `assigned`. */
+/** Excludes an assignee whom the same command added, who gets `assigned`. */
 function listMovedAssigneeIds(before: Task | undefined, after: Task): string[] {
   if (!before || before.column_id === after.column_id) return [];
   return intersection(before.assignee_ids, after.assignee_ids);

@@ -1,4 +1,4 @@
-import { normalizeText } from '../normalizeText';
+import { matchesMentionQuery } from '../comments/typedMentions';
 import { findTerm, type Term, type Vocabulary } from './vocabulary';
 
 const MAX_SUGGESTION_COUNT = 12;
@@ -39,6 +39,5 @@ export function listSuggestions(
 
 /** True when `word` has the term's prefix and starts any word of its name. */
 function matchesWord({ aliases: [fullName = ''] }: Term, word: string): boolean {
-  const name = normalizeText(fullName.slice(1));
-  return fullName[0] === word[0] && ` ${name}`.includes(` ${normalizeText(word.slice(1))}`);
+  return fullName[0] === word[0] && matchesMentionQuery(fullName.slice(1), word.slice(1));
 }

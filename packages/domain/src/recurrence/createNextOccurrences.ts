@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { WriteContext } from '../commands/context';
 import { deriveId } from '../commands/deriveId';
 import type { DocumentKey } from '../data/paths';
@@ -8,7 +8,7 @@ import type { Task } from '../model/task';
 import { findFirstOpenColumn } from '../scheduling/findFirstOpenColumn';
 import { insertTask } from '../tasks/insertTask';
 import { isOpen } from '../tasks/progress';
-import { copyTaskFields } from '../tasks/taskFields';
+import { copyTaskFields, preloadReferences } from '../tasks/taskFields';
 import { getActorDay } from './getActorDay';
 import { getNextSchedule, type Schedule } from './getNextSchedule';
 
@@ -24,7 +24,9 @@ export function createNextOccurrences(context: WriteContext): void {
     .filter((task): task is RepeatingTask => task.recurrence !== null);
   if (completedTasks.length === 0) return;
 
-  preloadDocuments(context, completedTasks);
+  // Loads in one round trip per collection what the loop reads for each task.
+  context.transaction.getMany('tasks', completedTasks.flatMap(listOccurrenceKeys));
+  preloadReferences(context, completedTasks);
   const today = getActorDay(context);
   for (const task of completedTasks) {
     if (!hasNextOccurrence(context, task)) insertNextOccurrence(context, task, today);
@@ -62,18 +64,4 @@ function insertNextOccurrence(context: WriteContext, task: RepeatingTask, today:
   });
   transaction.update('tasks', occurrence, { is_untouched: true });
   transaction.update('tasks', task, { next_task_id: occurrence.id });
-}
-
-/** Reads what the occurrences of `tasks` depend on, in one round trip per collection. */
-function preloadDocuments({ transaction, workspaceId }: WriteContext, tasks: Task[]): void {
-  const listKeys = (getIds: (task: Task) => string[] | string | null): DocumentKey[] =>
-    uniq(compact(tasks.flatMap(getIds))).map(id => ({ workspace_id: workspaceId, id }));
-  const memberKeys = listKeys(task => task.assignee_ids);
-  const labelKeys = listKeys(task => task.label_ids);
-  const categoryKeys = listKeys(task => task.category_id);
-
-  transaction.getMany('tasks', tasks.flatMap(listOccurrenceKeys));
-  transaction.getMany('members', memberKeys);
-  transaction.getMany('labels', labelKeys);
-  transaction.getMany('categories', categoryKeys);
 }

@@ -8,7 +8,7 @@ import { getCompletion } from '../tasks/completion';
 import { allocateTaskPosition } from '../tasks/moveTask';
 import { isOpen } from '../tasks/progress';
 
-/** A restored task keeps its position, or goes last in another column when its own was deleted. */
+/** A restored task keeps its position, or is appended to another column when its own was deleted. */
 export function setTaskArchived(context: WriteContext, task: Task, archived: boolean): Task {
   const { transaction } = context;
   if (task.archived === archived) return task;

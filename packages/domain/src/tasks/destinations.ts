@@ -1,7 +1,7 @@
 import type { Task } from '../model/task';
 import { findSlotIndex, getNeighborsAt, type Neighbors } from '../ordering';
 
-/** Where a user asks a card to go. The neighbors may have hidden cards between them, or be gone. */
+/** The requested slot of a move. Its neighbors may be missing, or have hidden tasks between them. */
 export interface MoveTarget {
   columnId: string;
   slot: 'top' | 'bottom' | Neighbors;
