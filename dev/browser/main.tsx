@@ -10,6 +10,7 @@ import { getPorts, LOOPBACK_HOST } from '../ports';
 import { browserDeviceServices } from './device/browserDeviceServices';
 import { browserFileStore } from './device/browserFileStore';
 import { installBackButton } from './device/installBackButton';
+import { installConnectionEvents } from './device/installConnectionEvents';
 import { installMailbox } from './device/installMailbox';
 
 /** Defined in vite.config.ts. */
@@ -42,6 +43,7 @@ document.addEventListener(
 document.fonts.forEach(font => void font.load().catch(noop));
 
 installBackButton();
+installConnectionEvents();
 installMailbox(firebase.auth);
 
 const rootElement = document.getElementById('root');

@@ -49,3 +49,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* A native view that moves by a transform is composited, not painted again. */
+#root [style*='transform'] {
+  will-change: transform;
+}

@@ -5,6 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { trackListenChannels } from './listenChannels';
 
 /** What Chromium and the Firestore SDK log for a refused request or while offline. */
 const NETWORK_FAILURE_PATTERNS = [
@@ -39,18 +40,21 @@ export const test = baseTest.extend<Fixtures>({
 
   context: async ({ context, browserErrors }, use) => {
     collectErrors(context, browserErrors);
+    const endChannels = trackListenChannels(context);
     await use(context);
+    await endChannels();
   },
 
   openDevice: async ({ browser, browserErrors }, use) => {
-    const contexts: BrowserContext[] = [];
+    const cleanups: (() => Promise<void>)[] = [];
     await use(async options => {
       const context = await browser.newContext(options);
-      contexts.push(context);
+      const endChannels = trackListenChannels(context);
+      cleanups.push(() => endChannels().then(() => context.close()));
       collectErrors(context, browserErrors);
       return context.newPage();
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(cleanups.map(cleanUp => cleanUp()));
   },
 });
 
