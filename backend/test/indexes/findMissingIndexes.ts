@@ -3,7 +3,7 @@ import { isEqual, partition, uniqBy } from 'es-toolkit';
 const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 
 /** Lists the indexes that Firestore needs for `query`. One with a single field is single-field. */
-function listRequiredIndexes({ collection, parent, where, orderBy }) {
+function listRequiredIndexes(indexConfig, { collection, parent, where, orderBy }) {
   const [rangeFilters, equalityFilters] = partition(where, ([, operator]) =>
     RANGE_OPERATORS.includes(operator),
   );
@@ -19,29 +19,38 @@ function listRequiredIndexes({ collection, parent, where, orderBy }) {
     order,
   }));
 
+  const queryScope = parent ? 'COLLECTION' : 'COLLECTION_GROUP';
+  const createIndex = fields => ({ collectionGroup: collection, queryScope, fields });
+  const compositeIndex = createIndex([...equalityFields, ...sortFields]);
+
   // Within one collection, Firestore merges single-field indexes for equality filters.
   const canMerge = parent !== null && sortFields.length === 0;
-  const fieldLists = canMerge
-    ? equalityFields.map(field => [field])
-    : [[...equalityFields, ...sortFields]];
-  const queryScope = parent ? 'COLLECTION' : 'COLLECTION_GROUP';
-  return fieldLists.map(fields => ({ collectionGroup: collection, queryScope, fields }));
+  return canMerge && !hasCompositeIndex(indexConfig, compositeIndex)
+    ? equalityFields.map(field => createIndex([field]))
+    : [compositeIndex];
+}
+
+function hasCompositeIndex({ indexes }, required) {
+  return indexes.some(index => isEqual(index, required));
 }
 
 function hasSingleFieldIndex({ fieldOverrides }, { collectionGroup, queryScope, fields }) {
   const [{ fieldPath, ...mode }] = fields;
-  const override = fieldOverrides.find(
-    candidate => candidate.collectionGroup === collectionGroup && candidate.fieldPath === fieldPath,
+  const overrides = fieldOverrides.filter(
+    candidate => candidate.collectionGroup === collectionGroup,
   );
+  const override =
+    overrides.find(candidate => candidate.fieldPath === fieldPath) ??
+    overrides.find(candidate => candidate.fieldPath === '*');
   if (!override) return queryScope === 'COLLECTION';
   return override.indexes.some(index => isEqual(index, { ...mode, queryScope }));
 }
 
 /** Returns the indexes that `query` needs and `indexConfig` lacks. */
 export function findMissingIndexes(indexConfig, query) {
-  return listRequiredIndexes(query).filter(required =>
+  return listRequiredIndexes(indexConfig, query).filter(required =>
     required.fields.length === 1
       ? !hasSingleFieldIndex(indexConfig, required)
-      : !indexConfig.indexes.some(index => isEqual(index, required)),
+      : !hasCompositeIndex(indexConfig, required),
   );
 }

@@ -40,3 +40,12 @@ test.each(['receipts', 'notifications', 'tasks'])('%s expire by a TTL policy', c
     expect.objectContaining({ collectionGroup, fieldPath: 'expires_at', ttl: true }),
   );
 });
+
+// A commit's 10 MiB limit counts index entries, and a bulk edit writes 500 documents of each.
+test.each(['tasks', 'activity'])('%s has no automatic indexes', collectionGroup => {
+  expect(indexConfig.fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath: '*',
+    indexes: [],
+  });
+});

@@ -15,6 +15,9 @@ const ANY_VALUE = new Proxy(() => ANY_VALUE, {
   get: (_target, key) => (key === Symbol.toPrimitive ? () => 1 : ANY_VALUE),
 });
 
+/** Combinations of a generic query and a collection that no code runs. */
+const UNUSED_QUERY_NAMES = ['queryByTask(tasks)', 'queryProjectPage(activity)'];
+
 export function listSourceFiles() {
   return SOURCE_DIRECTORIES.flatMap(directory =>
     readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
@@ -37,5 +40,6 @@ export function listQueries(loadModule) {
         `${name}(${collection})`,
         buildQuery(collection, ...otherArguments),
       ]);
-    });
+    })
+    .filter(([name]) => !UNUSED_QUERY_NAMES.includes(name));
 }
