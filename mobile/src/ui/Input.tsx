@@ -1,9 +1,9 @@
 import type { TextVariant } from '@tidelane/theme';
 import { useContext, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useServices } from '../services/AppServices';
 import { createStyles } from './createStyles';
 import { IsInSheetContext } from './overlay/IsInSheetContext';
+import { SheetInput } from './overlay/SheetInput';
 import { useTheme } from './useTheme';
 
 export interface InputProps extends TextInputProps {
@@ -15,8 +15,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ variant = 'body', style, ...inputProps }: InputProps): ReactElement {
   const { colors, scheme, typography } = useTheme();
   const styles = useStyles();
-  const { device } = useServices();
-  const BaseInput = useContext(IsInSheetContext) ? device.SheetTextInput : TextInput;
+  const BaseInput = useContext(IsInSheetContext) ? SheetInput : TextInput;
   // The variant's line height is left out: on iOS it shifts a single line off centre.
   const { fontFamily, fontSize } = typography[variant];
   return (

@@ -26,7 +26,7 @@ export function Overlay({ onClose, children }: OverlayProps): null {
     };
   }, [id]);
 
-  // A layout effect updates the host synchronously, so a controlled input keeps its caret.
+  // A layout effect updates the host in the very next commit, which `SheetInput` relies on.
   useLayoutEffect(() => {
     const content = (
       <NavigationContext value={navigation}>
