@@ -35,6 +35,7 @@ export function CardList<Item>({
       contentContainerStyle={contentInsets}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -16,6 +16,7 @@ const OVERSCAN_ROW_COUNT = 10;
 const STATIC_LIST_PROPS = {
   drawDistance: 160,
   showsVerticalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled' as const,
   // Otherwise a row that is inserted at the top lands above the viewport.
   maintainVisibleContentPosition: { disabled: true },
 };

@@ -72,6 +72,7 @@ export function TeamNow({ team, header, onOpenAssignee }: TeamNowProps): ReactEl
       ListFooterComponent={InvitePrompt}
       contentContainerStyle={contentInsets}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -10,6 +10,7 @@ export interface OptionListProps<Value> {
   /** The field's label, and the accessible name of the list. */
   label: string;
   options: readonly SelectOption<Value>[];
+  /** Every enclosing scroll view needs `keyboardShouldPersistTaps`, or it captures the first tap. */
   isSearchable?: boolean;
   /** Shown when there are no options. */
   emptyMessage?: string;

@@ -28,6 +28,8 @@ interface SheetContainerProps {
 
 const ANIMATION = { duration: motion.durations.normal, easing: Easing.out(Easing.cubic) };
 const CLOSED_INDEX = -1;
+/** By default the pan activates in any direction, which cancels horizontal scrolling on Android. */
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
 
 /** Slides a sheet in and out, lifts it above the keyboard and handles a downward swipe. */
 export function SheetContainer({
@@ -66,6 +68,7 @@ export function SheetContainer({
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enablePanDownToClose
+      activeOffsetY={PAN_ACTIVATION_OFFSETS}
       enableOverDrag={false}
       overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture

@@ -68,6 +68,7 @@ export function useColumnScroll(savedName: string, layout: ColumnLayout): Column
   const scrollViewProps: ScrollViewProps = {
     horizontal: true,
     showsHorizontalScrollIndicator: false,
+    keyboardShouldPersistTaps: 'handled',
     snapToOffsets: isTablet ? undefined : layout.spans.map(span => getSnapOffset(layout, span)),
     decelerationRate: isTablet ? 'normal' : 'fast',
     scrollEventThrottle: 16,

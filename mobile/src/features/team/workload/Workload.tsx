@@ -79,6 +79,7 @@ export function Workload({ assignees, header }: WorkloadProps): ReactElement {
       ListFooterComponentStyle={{ paddingHorizontal }}
       contentContainerStyle={verticalInsets}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
     />
   );
 }
