@@ -32,25 +32,32 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => selectValue(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="captionStrong" color={isSelected ? 'default' : 'muted'} align="center">
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+    // As the direct child of a row, a track of growing segments takes the row's whole width in Yoga.
+    <View style={style}>
+      <View role="tablist" aria-label={label} style={styles.track}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectValue(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <Text
+                  variant="captionStrong"
+                  color={isSelected ? 'default' : 'muted'}
+                  align="center"
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
   },
   group: {
     flexGrow: 1,
+    // Without a basis, Yoga measures a group with flexible children as a whole line.
+    flexBasis: 280,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

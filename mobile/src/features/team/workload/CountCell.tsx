@@ -86,6 +86,8 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
   // The border in the card's color is the gap between cells, so that it is part of the target.
   cell: {
     flex: 1,
+    // Yoga adds `minWidth` to a cell's share, so buttons would be wider than empty cells.
+    minWidth: 0,
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
