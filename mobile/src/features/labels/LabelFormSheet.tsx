@@ -10,7 +10,6 @@ import { useDocuments } from '../../store/useDocuments';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ColorPicker } from '../../ui/ColorPicker';
-import { confirmDiscard } from '../../ui/confirmDiscard';
 import { FormTextField } from '../../ui/FormTextField';
 import { Sheet } from '../../ui/Sheet';
 import { useSchemaForm } from '../../ui/useSchemaForm';
@@ -58,15 +57,12 @@ export function LabelFormSheet({
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!dirtyFields.name || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       visible
       title={`${label ? 'Edit' : 'New'} ${noun}`}
-      onClose={requestClose}
+      hasUnsavedChanges={dirtyFields.name}
+      onClose={onClose}
       footer={
         <ButtonRow>
           {label && <DeleteLabelButton collection={collection} label={label} onDelete={onClose} />}

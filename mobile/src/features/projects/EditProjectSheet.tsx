@@ -34,6 +34,7 @@ export function EditProjectSheet({ project, onClose }: EditProjectSheetProps): R
     <Sheet
       visible
       title="Edit project"
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save" onPress={submitForm} />}
     >

@@ -50,6 +50,7 @@ export function NewProjectSheet({ onClose }: NewProjectSheetProps): ReactElement
     <Sheet
       visible
       title="New project"
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Create project" onPress={submitForm} />}
     >

@@ -33,6 +33,7 @@ export function EditNameSheet({ name, onClose }: EditNameSheetProps): ReactEleme
     <Sheet
       visible
       title="Your name"
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save" onPress={submitForm} />}
     >

@@ -33,6 +33,7 @@ export function RenameWorkspaceSheet({
     <Sheet
       visible
       title="Rename workspace"
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save" isLoading={form.formState.isSubmitting} onPress={submitForm} />}
     >

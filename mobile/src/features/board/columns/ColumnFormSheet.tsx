@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../../ui/Button';
-import { confirmDiscard } from '../../../ui/confirmDiscard';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Sheet } from '../../../ui/Sheet';
 import { SwitchRow } from '../../../ui/SwitchRow';
@@ -39,17 +38,13 @@ export function ColumnFormSheet({
     defaultValues: { name, is_done, wip_limit: `${wip_limit ?? ''}` },
   });
   const submitForm = form.handleSubmit(fields => onSubmit(fields));
-  const { isDirty } = form.formState;
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   return (
     <Sheet
       visible
       title={title}
-      onClose={() => void requestClose()}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
       footer={<Button label={submitLabel} onPress={submitForm} />}
     >
       <FormTextField

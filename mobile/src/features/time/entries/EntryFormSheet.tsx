@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, type ButtonAction } from '../../../ui/Button';
-import { confirmDiscard } from '../../../ui/confirmDiscard';
 import { FormDateField } from '../../../ui/FormDateField';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Sheet } from '../../../ui/Sheet';
@@ -48,21 +47,17 @@ export function EntryFormSheet({
     }),
     defaultValues: { ...initialFields, duration_sec: initialText ?? '' },
   });
-  const { isDirty } = formState;
 
   const submitForm = handleSubmit(({ duration_sec = initialSeconds ?? 0, ...fields }) =>
     onSubmit({ ...fields, duration_sec }),
   );
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       {...sheetProps}
       visible
-      onClose={() => void requestClose()}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
       footer={<Button label="Save" onPress={submitForm} />}
     >
       {!isRunning && (
