@@ -4,3 +4,4 @@ import './loadEmulatorEnvironment';
 export { auth, database } from '../../backend/src/firestore/database';
 export { fetchDocument, fetchDocuments } from '../../backend/src/firestore/fetchDocuments';
 export { runDomainTransaction } from '../../backend/src/firestore/runDomainTransaction';
+export { runJob } from '../../backend/src/jobs/runJob';

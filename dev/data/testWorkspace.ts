@@ -17,8 +17,10 @@ import { insertWorkspace } from '@tidelane/domain/workspaces/insertWorkspace';
 import { requireWorkspace } from '@tidelane/domain/workspaces/requireWorkspace';
 import { randomUUID } from 'node:crypto';
 import { pollUntil } from '../process/pollUntil';
-import { fetchDocument, fetchDocuments, runDomainTransaction } from './server';
+import { fetchDocument, fetchDocuments, runDomainTransaction, runJob } from './server';
 import { createTestAccount, type TestAccount, type TestAccountOptions } from './testAccount';
+
+const JOB_STALL_THRESHOLD_MS = 25_000;
 
 export interface TestProject {
   id: string;
@@ -103,8 +105,14 @@ export class TestWorkspace {
     return fetchDocuments(queryByWorkspace(collection, this.id));
   }
 
+  /** Also resumes a stalled job, since the emulator does not retry a failed trigger. */
   async waitForJobs(): Promise<void> {
-    await pollUntil(async () => (await this.fetchAll('jobs')).length === 0);
+    await pollUntil(async () => {
+      const jobs = await this.fetchAll('jobs');
+      const stalledJob = jobs.find(job => job.updated_at < Date.now() - JOB_STALL_THRESHOLD_MS);
+      if (stalledJob) await runJob(stalledJob.id);
+      return jobs.length === 0;
+    });
   }
 
   private addNamedColor(

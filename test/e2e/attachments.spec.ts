@@ -2,7 +2,6 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { addMissingAttachment, createTestTask } from '../../dev/data/taskContent';
 import { chooseOption } from './support/board';
 import { expect, test } from './support/fixtures';
-import { forwardNetworkEvents } from './support/forwardNetworkEvents';
 import { getButton, getButtonByPrefix, getVisibleText, openProject } from './support/navigation';
 import { attachFile, createPhoto, openFileChooser, openTestTask } from './support/taskContent';
 import { openSection, openTask } from './support/taskDetail';
@@ -31,7 +30,6 @@ test.describe('attachments', { tag: '@inside' }, () => {
     context,
   }) => {
     const { workspace } = await createTestTask();
-    await forwardNetworkEvents(page);
     await openTestTask(page, workspace, 'Attachments');
     const chooser = await openFileChooser(page, 'Document');
     await context.setOffline(true);
