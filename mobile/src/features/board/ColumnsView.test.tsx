@@ -15,6 +15,7 @@ import { UiProvider } from '../../ui/UiProvider';
 import { selectTasksByColumn } from './boardSelectors';
 import { ColumnsView } from './ColumnsView';
 
+jest.mock('@tidelane/sync/remote/listeners');
 jest.setTimeout(120_000);
 jest.useFakeTimers();
 // Jest's scroll views have no native tag, which makes `useScrollOffset` warn.
