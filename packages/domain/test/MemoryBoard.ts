@@ -52,6 +52,7 @@ export class MemoryBoard {
     );
   }
 
+  /** Returns the command's id. */
   execute(type, payload) {
     const command = parseCommand({
       id: createUuid(),
@@ -61,14 +62,18 @@ export class MemoryBoard {
       payload: { project_id: this.projectId, ...payload },
     });
     const environment = { reader: this.reader, account: ADMIN, now: this.now, isServer: false };
-    this.commit(applyCommand(command, environment).transaction);
+    const { transaction, result } = applyCommand(command, environment);
+    this.commit(transaction);
+    this.tables.receipts.set(command.id, { outcome: { status: 'applied', result } });
+    return command.id;
   }
 
-  moveTask(title, columnName, slot) {
+  moveTask(title, columnName, slot, undone_move_id) {
     const task_id = this.getTask(title).id;
     const target = { columnId: this.getColumn(columnName).id, slot };
-    this.execute('task.move', {
+    return this.execute('task.move', {
       task_id,
+      undone_move_id,
       ...resolveDestination(this.groupTasks(), task_id, target),
     });
   }

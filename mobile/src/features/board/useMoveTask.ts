@@ -15,31 +15,43 @@ import { selectTasksByColumn } from './boardSelectors';
 
 type MoveTask = (task: Task, target: MoveTarget) => void;
 
+interface DispatchedMove {
+  commandId: string;
+  /** The slot that the task left. */
+  origin: MoveTarget;
+}
+
 /** Returns the stable function that moves a card, says where it went and offers Undo. */
 export function useMoveTask(): MoveTask {
   const { dispatch } = useCommands();
   const getTables = useSession().documents.tables.getState;
 
   return useMemo(() => {
-    /** Returns the slot that the task left, or null when it did not move. */
-    function dispatchMove(task: Task, target: MoveTarget): MoveTarget | null {
+    /** Returns null when the task did not move. */
+    function dispatchMove(
+      task: Task,
+      target: MoveTarget,
+      undone_move_id?: string,
+    ): DispatchedMove | null {
       const tasksByColumn = selectTasksByColumn(getTables(), task.project_id);
       const origin = findOrigin(tasksByColumn, task.id);
       const destination = resolveDestination(tasksByColumn, task.id, target);
       if (!origin) showToast({ message: 'This card is no longer on the board' });
       if (!origin || isEqual(destination, resolveDestination(tasksByColumn, task.id, origin)))
         return null;
-      return dispatch('task.move', { ...getTaskReference(task), ...destination }) ? origin : null;
+      const payload = { ...getTaskReference(task), ...destination, undone_move_id };
+      const commandId = dispatch('task.move', payload);
+      return commandId ? { commandId, origin } : null;
     }
 
     return function moveTask(task, target) {
-      const origin = dispatchMove(task, target);
-      if (!origin) return;
+      const move = dispatchMove(task, target);
+      if (!move) return;
       showToast({
-        message: describeMove(getTables(), task, origin.columnId, target.columnId),
+        message: describeMove(getTables(), task, move.origin.columnId, target.columnId),
         action: {
           label: 'Undo',
-          onPress: () => dispatchMove(task, origin),
+          onPress: () => dispatchMove(task, move.origin, move.commandId),
         },
       });
     };

@@ -27,15 +27,16 @@ export function useMoveToLane(): (card: LaneCard, target: LaneTarget) => void {
     task: Task,
     assigneeIds: string[],
     target?: MoveTarget,
-  ): Task | undefined {
+    undone_move_id?: string,
+  ): string | null {
     const tasksByColumn = selectTasksByColumn(getTables(), task.project_id);
-    const commandId = dispatch('task.move_to_lane', {
+    return dispatch('task.move_to_lane', {
       ...getEditBase(task),
       add_assignee_ids: difference(assigneeIds, task.assignee_ids),
       remove_assignee_ids: difference(task.assignee_ids, assigneeIds),
       destination: target && resolveDestination(tasksByColumn, task.id, target),
+      undone_move_id,
     });
-    return commandId ? getTables().tasks.get(task.id) : undefined;
   }
 
   function describeLaneMove(card: LaneCard, { assigneeId, columnId }: LaneTarget): string {
@@ -58,13 +59,14 @@ export function useMoveToLane(): (card: LaneCard, target: LaneTarget) => void {
     const assigneeIds = compact(
       union(without(task.assignee_ids, card.assigneeId), [target.assigneeId]),
     );
-    const movedTask = dispatchLaneMove(task, assigneeIds, origin && columnTop);
-    if (!movedTask) return;
+    const moveId = dispatchLaneMove(task, assigneeIds, origin && columnTop);
+    const movedTask = getTables().tasks.get(task.id);
+    if (!moveId || !movedTask) return;
     showToast({
       message: describeLaneMove(card, target),
       action: {
         label: 'Undo',
-        onPress: () => dispatchLaneMove(movedTask, task.assignee_ids, origin),
+        onPress: () => dispatchLaneMove(movedTask, task.assignee_ids, origin, moveId),
       },
     });
   };

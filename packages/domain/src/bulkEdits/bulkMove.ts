@@ -1,23 +1,15 @@
-import { pick, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { requireColumn } from '../columns/requireColumn';
-import type { WriteContext } from '../commands/context';
 import { defineCommand } from '../commands/definitions';
 import { END_OF_LIST } from '../ordering';
-import { idSchema, userIdSchema } from '../schemas';
+import { idSchema } from '../schemas';
 import { getCompletion } from '../tasks/completion';
 import { allocateTaskPosition } from '../tasks/moveTask';
+import { getCompletions, readCompletions, type Completions } from '../tasks/previousCompletions';
 import { taskPositionSchema } from './bulkReorder';
 import { createBulkSchema } from './createBulkSchema';
 import { findProjectTasks } from './findTasks';
-
-/** The completion fields that tasks had before a move, by task id. */
-const completionsSchema = z.record(
-  idSchema,
-  z.strictObject({ completed_at: z.number().nullable(), completed_by_ids: z.array(userIdSchema) }),
-);
-
-type Completions = z.infer<typeof completionsSchema>;
 
 /** Appends tasks to a column in the order of `task_ids`. Those already in it keep their position. */
 export const bulkMoveCommand = defineCommand({
@@ -45,9 +37,7 @@ export const bulkMoveCommand = defineCommand({
         ...getCompletion(context, task, column),
       }),
     );
-    return Object.fromEntries(
-      tasks.map(task => [task.id, pick(task, ['completed_at', 'completed_by_ids'])]),
-    );
+    return getCompletions(tasks);
   },
 });
 
@@ -88,13 +78,3 @@ export const undoBulkMoveCommand = defineCommand({
     }
   },
 });
-
-/**
- * Reads the result of command `moveId` from its receipt, so that a client cannot choose a completion
- * time. The phone holds no receipts, and predicts a new completion until the server answers.
- */
-function readCompletions({ transaction, actorId }: WriteContext, moveId: string): Completions {
-  const outcome = transaction.get('receipts', { user_id: actorId, id: moveId })?.outcome;
-  if (outcome?.status !== 'applied') return {};
-  return completionsSchema.safeParse(outcome.result).data ?? {};
-}

@@ -4,8 +4,9 @@ import { END_OF_LIST } from '../ordering';
 import { getEditBase } from '../taskEdits/editBase';
 import { computeProgress } from './progress';
 
-function moveToLane(board, columnName) {
-  board.execute('task.move_to_lane', {
+function moveToLane(board, columnName, undone_move_id) {
+  return board.execute('task.move_to_lane', {
+    undone_move_id,
     ...getEditBase(board.getTask('Brief')),
     add_assignee_ids: ['ana'],
     remove_assignee_ids: [],
@@ -45,6 +46,20 @@ test.each([
 
   expect(board.getTask('Brief')).toMatchObject({ completed_at: null, completed_by_ids: [] });
   expect(computeProgress(board.listTasks()).fraction).toBe(0);
+});
+
+test.each([
+  ['a move', (board, columnName, moveId) => board.moveTask('Brief', columnName, 'top', moveId)],
+  ['a diagonal lane drag', moveToLane],
+])('undoing %s out of a done column restores completed_at', (_description, moveTask) => {
+  const board = new MemoryBoard();
+  board.seedTasks('Done', ['Brief']);
+  const { completed_at } = board.getTask('Brief');
+  const moveId = moveTask(board, 'Review');
+
+  moveTask(board, 'Done', moveId);
+
+  expect(board.listColumnTasks('Done')).toMatchObject([{ completed_at }]);
 });
 
 test('a task that is created in a done column is completed', () => {

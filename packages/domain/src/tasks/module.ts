@@ -7,6 +7,7 @@ import { editBaseSchema, requireUnchangedTask } from '../taskEdits/editBase';
 import { editTask } from '../taskEdits/editTask';
 import { insertTask } from './insertTask';
 import { moveTask } from './moveTask';
+import type { Completions } from './previousCompletions';
 import { requireTask, taskReferenceSchema } from './requireTask';
 import { assigneeIdsSchema, labelIdsSchema, taskValuesSchema } from './taskFields';
 
@@ -35,11 +36,16 @@ const createTaskCommand = defineCommand({
 const destinationSchema = neighborsSchema.extend({ column_id: idSchema });
 
 const moveTaskCommand = defineCommand({
-  schema: taskReferenceSchema.extend(destinationSchema.shape),
+  schema: taskReferenceSchema.extend({
+    ...destinationSchema.shape,
+    undone_move_id: idSchema.optional(),
+  }),
   permission: 'edit_tasks',
   summary: 'Move a card',
-  apply(context, payload): void {
-    moveTask(context, requireTask(context, payload), requireColumn(context, payload), payload);
+  apply(context, payload): Completions {
+    const task = requireTask(context, payload);
+    const column = requireColumn(context, payload);
+    return moveTask(context, task, column, payload, payload.undone_move_id);
   },
 });
 
@@ -49,15 +55,17 @@ const moveToLaneCommand = defineCommand({
     add_assignee_ids: assigneeIdsSchema,
     remove_assignee_ids: assigneeIdsSchema,
     destination: destinationSchema.optional(),
+    undone_move_id: idSchema.optional(),
   }),
   permission: 'edit_tasks',
   summary: 'Reassign a card',
-  apply(context, payload): void {
+  apply(context, payload): Completions {
     const { project_id, add_assignee_ids, remove_assignee_ids, destination } = payload;
     const changes = { add_assignee_ids, remove_assignee_ids };
     const task = editTask(context, requireUnchangedTask(context, payload), changes);
-    if (!destination) return;
-    moveTask(context, task, requireColumn(context, { project_id, ...destination }), destination);
+    if (!destination) return {};
+    const column = requireColumn(context, { project_id, ...destination });
+    return moveTask(context, task, column, destination, payload.undone_move_id);
   },
 });
 

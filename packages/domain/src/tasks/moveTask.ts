@@ -3,6 +3,7 @@ import type { Column } from '../model/column';
 import type { Task } from '../model/task';
 import { allocatePosition, type Neighbors } from '../ordering';
 import { getCompletion } from './completion';
+import { getCompletions, readCompletions, type Completions } from './previousCompletions';
 import { queryColumnTasks, queryLastColumnTask } from './taskQueries';
 
 /** Returns the position for task `taskId` between `neighbors` in `column`. */
@@ -33,16 +34,22 @@ export function allocateTaskPosition(
   );
 }
 
-/** Moves `task` between `neighbors` in `column`, and sets or clears its completion. */
+/**
+ * Moves `task` between `neighbors` in `column`, and sets or clears its completion. An Undo passes
+ * `undoneMoveId`, and restores the completion from before that move.
+ */
 export function moveTask(
   context: WriteContext,
   task: Task,
   column: Column,
   neighbors: Neighbors,
-): Task {
-  return context.transaction.update('tasks', task, {
+  undoneMoveId?: string,
+): Completions {
+  const previous = undoneMoveId ? readCompletions(context, undoneMoveId)[task.id] : undefined;
+  context.transaction.update('tasks', task, {
     column_id: column.id,
     position: allocateTaskPosition(context, task.id, column, neighbors),
-    ...getCompletion(context, task, column),
+    ...getCompletion(context, { ...task, ...previous }, column),
   });
+  return getCompletions([task]);
 }

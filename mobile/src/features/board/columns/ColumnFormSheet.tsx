@@ -1,10 +1,11 @@
 import { columnFieldsSchema, type ColumnFields } from '@tidelane/domain/columns/columnFields';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../../ui/Button';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Sheet } from '../../../ui/Sheet';
+import { InlineNotice } from '../../../ui/InlineNotice';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { useSchemaForm } from '../../../ui/useSchemaForm';
 
@@ -37,6 +38,7 @@ export function ColumnFormSheet({
     schema: formSchema,
     defaultValues: { name, is_done, wip_limit: `${wip_limit ?? ''}` },
   });
+  const isMarkedDone = useWatch({ control: form.control, name: 'is_done' });
   const submitForm = form.handleSubmit(fields => onSubmit(fields));
 
   return (
@@ -75,6 +77,12 @@ export function ColumnFormSheet({
           />
         )}
       />
+      {is_done && !isMarkedDone && (
+        <InlineNotice
+          tone="warning"
+          message="Its cards, archived ones too, will lose their completion dates and no longer count as completed in reports. This cannot be undone."
+        />
+      )}
     </Sheet>
   );
 }
