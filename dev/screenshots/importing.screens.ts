@@ -43,6 +43,7 @@ test('choosing and reviewing a source', async ({ page, context }) => {
   await chooseFile(page, 'trello.json');
   await getImportButton(page).waitFor();
   await context.setOffline(true);
+  await expect(getImportButton(page)).toBeDisabled();
   await captureScreen(page, 'import-trello-offline');
 });
 

@@ -42,7 +42,7 @@ export function ColumnMapping(props: ReviewProps): ReactElement {
           />
         </Card>
       )}
-      <Text color="muted">Choose what each column of your sheet becomes.</Text>
+      <Text color="muted">Choose what each column becomes.</Text>
       <Card padding="rows">
         {preview.tableColumns.map((column, index) => (
           <Fragment key={column.index}>

@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 
 const ROLE_OPTIONS: SelectOption<ColumnRole>[] = [
   ...FIELDS.map(field => ({ value: field, label: FIELD_LABELS[field] })),
-  { value: 'extra', label: 'Add to description' },
+  { value: 'extra', label: 'In description' },
   { value: 'skip', label: 'Do not import' },
 ];
 

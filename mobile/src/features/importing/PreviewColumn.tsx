@@ -67,7 +67,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.sm,

@@ -12,17 +12,31 @@ import { assigneeIdsSchema, taskValuesSchema } from '../tasks/taskFields';
 /** The documents that one `import.add_records` command may create. */
 export const MAX_CHUNK_WRITES = 400;
 
+const MAX_RECORD_COUNT = 1_000_000;
+
+/** Returns the arguments of a schema's `max`: `limit`, and a message that names it. */
+function describeLimit(limit: number, owner: string, items: string): [number, string] {
+  return [limit, `${owner} can have at most ${limit.toLocaleString('en-US')} ${items}`];
+}
+
+const recordNumberSchema = z
+  .int()
+  .min(1)
+  .max(...describeLimit(MAX_RECORD_COUNT, 'An import', 'tasks, subtasks and comments'));
 const indexSchema = z.int().min(0);
 const instantSchema = z.int().positive();
 
 /** `position` is the task's 1-based index in the import. Its id is derived from it. */
 const taskRecordSchema = taskValuesSchema.omit({ category_id: true }).extend({
   kind: z.literal('task'),
-  position: z.int().min(1).max(LIMITS.importTasks),
+  position: z
+    .int()
+    .min(1)
+    .max(...describeLimit(LIMITS.importTasks, 'An import', 'tasks')),
   column_index: indexSchema,
   archived: z.boolean(),
   assignee_ids: assigneeIdsSchema,
-  label_names: z.array(nameSchema).max(LIMITS.labelsPerTask),
+  label_names: z.array(nameSchema).max(...describeLimit(LIMITS.labelsPerTask, 'A task', 'labels')),
   category_name: nameSchema.nullable(),
   frequency: z.enum(FREQUENCIES).nullable(),
   /** Applies in a done column. Null means the time of the import. */
@@ -32,17 +46,20 @@ const taskRecordSchema = taskValuesSchema.omit({ category_id: true }).extend({
 
 const taskContentSchema = z.strictObject({
   task_position: taskRecordSchema.shape.position,
-  position: z.int().min(1),
+  position: recordNumberSchema,
 });
 
 const subtaskRecordSchema = taskContentSchema.extend({
   kind: z.literal('subtask'),
-  position: z.int().min(1).max(LIMITS.subtasksPerTask),
+  position: z
+    .int()
+    .min(1)
+    .max(...describeLimit(LIMITS.subtasksPerTask, 'A task', 'subtasks')),
   title: titleSchema,
   done: z.boolean(),
   items: z
     .array(z.strictObject({ text: titleSchema, done: z.boolean() }))
-    .max(LIMITS.itemsPerSubtask),
+    .max(...describeLimit(LIMITS.itemsPerSubtask, 'A subtask', 'items')),
 });
 
 const commentRecordSchema = taskContentSchema.extend({
@@ -65,17 +82,27 @@ export type ImportRecord = z.output<typeof recordSchema>;
 export const startImportSchema = projectFieldsSchema.extend({
   project_id: idSchema,
   fingerprint: idSchema,
-  record_count: z.int().min(1),
-  columns: z.array(columnFieldsSchema).min(1).max(LIMITS.columnsPerProject),
-  labels: z.array(labelFieldsSchema).max(LIMITS.labelsPerWorkspace),
-  categories: z.array(labelFieldsSchema).max(LIMITS.categoriesPerWorkspace),
+  record_count: recordNumberSchema,
+  columns: z
+    .array(columnFieldsSchema)
+    .min(1)
+    .max(...describeLimit(LIMITS.columnsPerProject, 'A board', 'columns')),
+  labels: z
+    .array(labelFieldsSchema)
+    .max(...describeLimit(LIMITS.labelsPerWorkspace, 'A workspace', 'labels')),
+  categories: z
+    .array(labelFieldsSchema)
+    .max(...describeLimit(LIMITS.categoriesPerWorkspace, 'A workspace', 'categories')),
 });
 
 export const addRecordsSchema = z.strictObject({
   project_id: idSchema,
   /** The number of records that precede `records`. */
   offset: indexSchema,
-  records: z.array(recordSchema).min(1).max(MAX_CHUNK_WRITES),
+  records: z
+    .array(recordSchema)
+    .min(1)
+    .max(...describeLimit(MAX_CHUNK_WRITES, 'An import step', 'items')),
 });
 
 /** Returns the number of documents that `record` creates. */

@@ -108,6 +108,15 @@ test.each([
   );
 });
 
+test('reads the exact amount of a cell whose format rounds it', () => {
+  const rows = [
+    ['Title', 'Cost'],
+    ['A', { t: 'n', v: 1234.56, z: '"R$" #,##0' }],
+  ];
+  const [task] = previewContent(createWorkbook({ Tasks: rows })).tasks;
+  expect(task.plan.how_much).toEqual({ amount: '1234.56', currency: 'BRL' });
+});
+
 test('starts from the sheet that has tasks, and notes the others', () => {
   const { tasks, notes } = previewContent(createWorkbook({ Cover: [['Welcome']], Tasks: ROWS }));
   expect(tasks).toHaveLength(4);

@@ -9,6 +9,11 @@ import { createTable, type Table } from '../table/Table';
 /** Enough rows to refuse an oversized sheet without parsing all of it. */
 const FIRST_PASS_ROW_COUNT = LIMITS.importTasks + HEADER_SEARCH_ROW_COUNT + 1;
 
+/** Excel's precision. Further digits are floating-point error. */
+const SIGNIFICANT_DIGITS = 15;
+const AMOUNT_FORMAT = /^0$|0\.0|#,##0/;
+const SCALED_FORMAT = /%|E\+/;
+
 /** Returns a table for each visible sheet. */
 export function readWorkbook(bytes: Uint8Array): Table[] {
   const workbook = parseWorkbook(bytes, FIRST_PASS_ROW_COUNT);
@@ -52,11 +57,21 @@ function listTables({ SheetNames, Sheets, Workbook }: WorkBook): Table[] {
 
 function formatCell(cell: CellObject | undefined, date1904: boolean): string {
   if (!cell) return '';
-  if (cell.t === 'n' && SSF.is_date(cell.z ?? '') && /[dy]/i.test(String(cell.z))) {
-    return SSF.format('yyyy-mm-dd', cell.v, { date1904 });
-  }
-  if (cell.t === 'n' && cell.z === 'General') return disambiguateDecimal(String(cell.v ?? ''));
+  if (cell.t === 'n' && cell.v !== undefined) return formatNumberCell(cell, date1904);
   const text = cell.w ?? String(cell.v ?? '');
   const url = cell.l?.Target;
   return url?.startsWith('http') && !url.includes(text) ? `${text} (${url})` : text;
+}
+
+/** Returns a date as `YYYY-MM-DD`, and an amount with its currency symbol but without rounding. */
+function formatNumberCell(cell: CellObject, date1904: boolean): string {
+  const format = String(cell.z ?? 'General');
+  const value = Number(Number(cell.v).toPrecision(SIGNIFICANT_DIGITS));
+  const text = cell.w ?? String(value);
+  if (SSF.is_date(format)) {
+    return /[dy]/i.test(format) ? SSF.format('yyyy-mm-dd', value, { date1904 }) : text;
+  }
+  if (format === 'General') return disambiguateDecimal(String(value));
+  if (!AMOUNT_FORMAT.test(format) || SCALED_FORMAT.test(format)) return text;
+  return text.replace(/\d[\d,.]*/, disambiguateDecimal(String(Math.abs(value))));
 }
