@@ -1,4 +1,4 @@
-import { getUserPrefix, listKeys } from '@tidelane/sync/storage/KeyValueStorage';
+import { getUserPrefix, listKeys, readKeys } from '@tidelane/sync/storage/KeyValueStorage';
 import { attempt, noop } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { z } from 'zod';
@@ -15,7 +15,7 @@ const useSavedValuesStore = create<SavedValuesState>(() => ({ keyPrefix: '', jso
 
 export async function loadSavedValues(userId: string): Promise<void> {
   const keyPrefix = `${getUserPrefix(userId)}values/v1/`;
-  const jsonByKey = await deviceStorage.getMany(await listKeys(deviceStorage, keyPrefix));
+  const jsonByKey = await readKeys(deviceStorage, await listKeys(deviceStorage, keyPrefix));
   useSavedValuesStore.setState({ keyPrefix, jsonByKey });
 }
 

@@ -12,7 +12,12 @@ import { MembershipList } from './MembershipList';
 import { Outbox } from './outbox/Outbox';
 import { OutboxStorage } from './outbox/OutboxStorage';
 import { CommandClient, type Transport } from './remote/CommandClient';
-import { getUserPrefix, listKeys, type KeyValueStorage } from './storage/KeyValueStorage';
+import {
+  getUserPrefix,
+  listKeys,
+  removeKeys,
+  type KeyValueStorage,
+} from './storage/KeyValueStorage';
 import { SavedCopy } from './storage/SavedCopy';
 import { WatchRegistry, type WatchHandle } from './watches/WatchRegistry';
 import { WorkspaceSync } from './workspace/WorkspaceSync';
@@ -163,7 +168,7 @@ export class Session {
     const { storage } = this.options;
     this.stop();
     await this.outbox.flushSave();
-    await storage.removeMany(await listKeys(storage, getUserPrefix(this.account.id)));
+    await removeKeys(storage, await listKeys(storage, getUserPrefix(this.account.id)));
   }
 
   private resetWorkspace(workspaceId: string | null): void {

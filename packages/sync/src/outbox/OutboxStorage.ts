@@ -1,7 +1,13 @@
 import { commandSchema } from '@tidelane/domain/commands/protocol';
 import { attempt, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { getUserPrefix, listKeys, type KeyValueStorage } from '../storage/KeyValueStorage';
+import {
+  getUserPrefix,
+  listKeys,
+  readKeys,
+  removeKeys,
+  type KeyValueStorage,
+} from '../storage/KeyValueStorage';
 import type { OutboxEntry } from './OutboxEntry';
 
 /** An outbox cannot be fetched again: a new format must migrate the entries of this one. */
@@ -30,7 +36,7 @@ export class OutboxStorage {
 
   /** Skips a damaged entry, so that it does not block the others. */
   async loadEntries(): Promise<OutboxEntry[]> {
-    const values = await this.storage.getMany(await listKeys(this.storage, this.prefix));
+    const values = await readKeys(this.storage, await listKeys(this.storage, this.prefix));
     const parsedValues = Object.values(values).map(
       value => attempt((): unknown => JSON.parse(value ?? ''))[1],
     );
@@ -53,7 +59,7 @@ export class OutboxStorage {
       .filter(([, entry]) => entry)
       .map(([id, entry]) => [this.prefix + id, JSON.stringify(entry)]);
     try {
-      if (removedKeys.length > 0) await this.storage.removeMany(removedKeys);
+      if (removedKeys.length > 0) await removeKeys(this.storage, removedKeys);
       if (savedValues.length > 0) await this.storage.setMany(Object.fromEntries(savedValues));
     } catch {
       return false;

@@ -1,3 +1,8 @@
+import { chunk } from 'es-toolkit';
+
+/** AsyncStorage binds each key as an SQL variable, and SQLite allows this many up to Android 11. */
+const MAX_KEYS_PER_CALL = 999;
+
 /** The part of AsyncStorage that the sync package uses. */
 export interface KeyValueStorage {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -9,6 +14,23 @@ export interface KeyValueStorage {
 
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+}
+
+/** `getMany` for any number of `keys`. */
+export async function readKeys(
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<Record<string, string | null>> {
+  const valuesByKey: Record<string, string | null> = {};
+  for (const batch of chunk(keys, MAX_KEYS_PER_CALL)) {
+    Object.assign(valuesByKey, await storage.getMany(batch));
+  }
+  return valuesByKey;
+}
+
+/** `removeMany` for any number of `keys`. */
+export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  for (const batch of chunk(keys, MAX_KEYS_PER_CALL)) await storage.removeMany(batch);
 }
 
 /** Returns the prefix of every key that holds data of `userId`. Signing out removes them all. */

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { getUserPrefix, listKeys, type KeyValueStorage } from './KeyValueStorage';
+import { getUserPrefix, listKeys, removeKeys, type KeyValueStorage } from './KeyValueStorage';
 
 const COPY_FORMAT_VERSION = 1;
 
@@ -48,7 +48,7 @@ export class SavedCopy {
 
   removeAll(): Promise<void> {
     return listKeys(this.storage, this.prefix)
-      .then(keys => this.storage.removeMany(keys))
+      .then(keys => removeKeys(this.storage, keys))
       .catch(noop);
   }
 }
