@@ -20,8 +20,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   copyFile: jest.fn(),
   downloadFile: jest.fn(),
+  exists: jest.fn(),
   mkdir: jest.fn(),
   readFile: jest.fn(),
+  unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({

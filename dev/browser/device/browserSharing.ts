@@ -25,4 +25,6 @@ export const browserSharing: Sharing = {
 
   shareRemoteFile: downloadRemoteFile,
   openRemoteFile: downloadRemoteFile,
+  // A download leaves no copy in the app.
+  clearCachedFiles: () => Promise.resolve(),
 };

@@ -2,7 +2,9 @@ import {
   CachesDirectoryPath,
   copyFile,
   downloadFile,
+  exists,
   mkdir,
+  unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { v4 as createUuid } from 'uuid';
@@ -10,10 +12,11 @@ import type { RemoteFile, TextFile } from '../services/Sharing';
 import { convertPathToUri, convertUriToPath, isFileUri } from './fileUri';
 
 const HTTP_OK = 200;
+const CACHE_DIRECTORY = `${CachesDirectoryPath}/sharing`;
 
 /** Each file gets its own directory, so that the receiving app sees `fileName` and none collide. */
 async function createCachePath(fileName: string): Promise<string> {
-  const directory = `${CachesDirectoryPath}/sharing/${createUuid()}`;
+  const directory = `${CACHE_DIRECTORY}/${createUuid()}`;
   await mkdir(directory);
   return `${directory}/${fileName.replaceAll('/', '_')}`;
 }
@@ -36,4 +39,8 @@ export async function cacheRemoteFile(file: RemoteFile): Promise<string> {
   if (isFileUri(file.url)) await copyFile(convertUriToPath(file.url), path);
   else await downloadToPath(file.url, path);
   return convertPathToUri(path);
+}
+
+export async function clearCachedFiles(): Promise<void> {
+  if (await exists(CACHE_DIRECTORY)) await unlink(CACHE_DIRECTORY);
 }

@@ -1,4 +1,4 @@
-import { copyFile, downloadFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, downloadFile, exists, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { viewDocument } from '@react-native-documents/viewer';
 import Share from 'react-native-share';
 import { sharing } from './sharing';
@@ -80,4 +80,12 @@ test('rejects when no app opens the file', async () => {
   viewDocument.mockRejectedValueOnce(new Error('UNABLE_TO_OPEN_FILE_TYPE'));
 
   await expect(sharing.openRemoteFile(remoteFile)).rejects.toThrow('UNABLE_TO_OPEN_FILE_TYPE');
+});
+
+test('deletes the directory of the cached files', async () => {
+  exists.mockResolvedValueOnce(true);
+
+  await sharing.clearCachedFiles();
+
+  expect(unlink).toHaveBeenCalledWith('/caches/sharing');
 });

@@ -1,7 +1,7 @@
 import { viewDocument } from '@react-native-documents/viewer';
 import Share, { type ShareOptions } from 'react-native-share';
 import type { Sharing } from '../services/Sharing';
-import { cacheRemoteFile, cacheTextFile } from './fileCache';
+import { cacheRemoteFile, cacheTextFile, clearCachedFiles } from './fileCache';
 
 async function openShareSheet(options: ShareOptions): Promise<void> {
   await Share.open({ ...options, failOnCancel: false });
@@ -20,4 +20,5 @@ export const sharing: Sharing = {
   async openRemoteFile(file) {
     await viewDocument({ uri: await cacheRemoteFile(file), mimeType: file.mime });
   },
+  clearCachedFiles,
 };

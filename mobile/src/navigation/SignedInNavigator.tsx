@@ -9,6 +9,7 @@ import { useRefusalToasts } from '../features/sync/useRefusalToasts';
 import { RunningTimerBar } from '../features/time/RunningTimerBar';
 import { TimerWatcher } from '../features/time/TimerWatcher';
 import { useOpenWorkspaceId } from '../store/useWorkspace';
+import { resolveConfirmation } from '../ui/confirmAction';
 import { ScreenBannerContext } from '../ui/ScreenBannerContext';
 import { dismissActionToast } from '../ui/showToast';
 import { ACCOUNT_SCREENS, WORKSPACE_SCREENS } from './screens';
@@ -29,8 +30,9 @@ export function SignedInNavigator(): ReactElement {
   useRefusalToasts();
   useFileCleanup();
   usePushNotifications();
-  // An Undo must not outlive the workspace or the session that it would write to.
+  // An Undo or a confirmation must not outlive the workspace or session that it would write to.
   useEffect(() => dismissActionToast, [workspaceId]);
+  useEffect(() => () => resolveConfirmation(false), [workspaceId]);
   return (
     <ScreenBannerContext value={BANNERS}>
       <StackNavigator key={workspaceId} screens={workspaceId ? WORKSPACE_SCREENS : ACCOUNT_SCREENS}>

@@ -19,4 +19,6 @@ export interface Sharing {
   shareRemoteFile(file: RemoteFile): Promise<void>;
   /** Rejects when `file.url` cannot be fetched or no app opens `file.mime`. */
   openRemoteFile(file: RemoteFile): Promise<void>;
+  /** Deletes the local copies of the files that were shared or opened. */
+  clearCachedFiles(): Promise<void>;
 }

@@ -17,6 +17,7 @@ export function useEndSession(): (endAuthSession: () => Promise<void>) => Promis
       if (session.state.getState().isOnline) await unregistration;
       clearPendingLink();
       device.notifications.clearMessages().catch(noop);
+      device.sharing.clearCachedFiles().catch(noop);
       device.googleSignIn.signOut().catch(noop);
       await endAuthSession();
     });
