@@ -32,3 +32,9 @@ export function formatRelativeDay(day: Day, today: Day, locale: string): string 
   const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
   return formatDay(day, isCurrentYear ? 'dayMonth' : 'dayMonthYear', locale);
 }
+
+export function formatDayHeading(day: Day, today: Day, locale: string): string {
+  if (day === today) return 'Today';
+  if (countDaysBetween(day, today) === 1) return 'Yesterday';
+  return formatDay(day, 'weekdayDayMonth', locale);
+}

@@ -1,8 +1,8 @@
 import { getDocumentPath } from '@tidelane/domain/data/paths';
 import { deleteDoc, doc, setDoc, type DocumentReference } from 'firebase/firestore';
-import { useStore } from 'zustand';
 import { useServices } from '../../services/AppServices';
-import { useSession } from '../../store/useSession';
+import { useIsConnected } from '../../store/useIsConnected';
+import { useUserId } from '../../store/useSession';
 import { useWorkspace } from '../../store/useWorkspace';
 import type { ParsedView } from './useSavedViews';
 
@@ -16,10 +16,9 @@ interface ViewWriter {
 /** Writes the user's views of a project directly, since they belong to that user alone. */
 export function useViewWriter(projectId: string): ViewWriter {
   const { firestore } = useServices().firebase;
-  const session = useSession();
-  const isConnected = useStore(session.state, state => state.isOnline && state.isLinkUp);
+  const isConnected = useIsConnected();
   const scope = {
-    user_id: session.account.id,
+    user_id: useUserId(),
     workspace_id: useWorkspace().id,
     project_id: projectId,
   };

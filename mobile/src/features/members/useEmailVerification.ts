@@ -1,8 +1,7 @@
 import { useQuery, type DefinedUseQueryResult } from '@tanstack/react-query';
 import { getIdToken, getIdTokenResult, reload, type Auth } from 'firebase/auth';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../services/AppServices';
+import { useOnForeground } from '../../store/useOnForeground';
 
 /** Returns whether the user's email is verified, and checks again when the app becomes active. */
 export function useEmailVerification(): DefinedUseQueryResult<boolean> {
@@ -12,15 +11,7 @@ export function useEmailVerification(): DefinedUseQueryResult<boolean> {
     queryFn: () => refreshVerification(auth),
     initialData: auth.currentUser?.emailVerified ?? false,
   });
-  const { refetch } = verification;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
-
+  useOnForeground(() => void verification.refetch());
   return verification;
 }
 

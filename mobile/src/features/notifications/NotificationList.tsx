@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { addDays, getLocalDay } from '@tidelane/domain/days';
+import { getLocalDay } from '@tidelane/domain/days';
 import type { Day } from '@tidelane/domain/model/base';
 import type { Notification } from '@tidelane/domain/model/notification';
 import { spacing } from '@tidelane/theme';
@@ -7,7 +7,6 @@ import { groupBy } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDayFormat } from '../../store/useDayFormat';
-import { useToday } from '../../store/useToday';
 import { CardSegment } from '../../ui/CardSegment';
 import { Divider } from '../../ui/Divider';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -35,19 +34,13 @@ export function NotificationList({
   footer,
   emptyState,
 }: NotificationListProps): ReactElement {
-  const today = useToday();
-  const { formatDay } = useDayFormat();
+  const { formatDayHeading } = useDayFormat();
   const contentInsets = useContentInsets();
   const rows = useMemo(() => listRows(notifications), [notifications]);
 
-  function getDayTitle(day: Day): string {
-    if (day === today) return 'Today';
-    return day === addDays(today, -1) ? 'Yesterday' : formatDay(day, 'weekdayDayMonth');
-  }
-
   function renderRow(row: Row): ReactElement {
     if (row.kind === 'day')
-      return <SectionHeader title={getDayTitle(row.key)} style={styles.day} />;
+      return <SectionHeader title={formatDayHeading(row.key)} style={styles.day} />;
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         <View style={styles.divider}>{!row.isFirst && <Divider />}</View>

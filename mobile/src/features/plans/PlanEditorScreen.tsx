@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../store/routes';
 import { useCommands } from '../../store/useCommands';
 import { useDocuments } from '../../store/useDocuments';
 import { Button } from '../../ui/Button';
-import { confirmAction } from '../../ui/confirmAction';
+import { confirmDiscard } from '../../ui/confirmDiscard';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -36,14 +36,7 @@ export function PlanEditorScreen({
   });
 
   usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: 'The answers that you changed are not saved yet.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   // Runs after the render in which `usePreventRemove` stops blocking.

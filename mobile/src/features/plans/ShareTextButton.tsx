@@ -1,8 +1,7 @@
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { useServices } from '../../services/AppServices';
 import { IconButton } from '../../ui/IconButton';
-import { showToast } from '../../ui/showToast';
+import { useShareText } from '../../ui/useShareText';
 
 interface ShareTextButtonProps {
   label: string;
@@ -11,11 +10,6 @@ interface ShareTextButtonProps {
 
 /** Opens the device's share sheet with a text. */
 export function ShareTextButton({ label, getText }: ShareTextButtonProps): ReactElement {
-  const { sharing } = useServices().device;
-
-  function shareText(): void {
-    sharing.shareText(getText()).catch(() => showToast({ message: 'Could not share. Try again.' }));
-  }
-
-  return <IconButton icon={Share} label={label} onPress={shareText} />;
+  const shareText = useShareText();
+  return <IconButton icon={Share} label={label} onPress={() => shareText(getText())} />;
 }

@@ -1,13 +1,12 @@
 import type { DayRange } from '@tidelane/domain/days';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../../services/AppServices';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
-import { showToast } from '../../ui/showToast';
 import { Text } from '../../ui/Text';
+import { useShareText } from '../../ui/useShareText';
 import { RequestState } from './RequestState';
 import { useClientSummary } from './useClientSummary';
 
@@ -25,16 +24,10 @@ export function ClientSummarySheet({
   range,
   onClose,
 }: ClientSummarySheetProps): ReactElement {
-  const { sharing } = useServices().device;
+  const shareText = useShareText();
   const [clientName, setClientName] = useState(initialClientName);
   const request = useClientSummary(clientName, range);
   const summary = request.data;
-
-  function shareSummary(text: string): void {
-    sharing
-      .shareText(text)
-      .catch(() => showToast({ message: 'Could not share the summary. Try again.' }));
-  }
 
   return (
     <Sheet
@@ -44,7 +37,7 @@ export function ClientSummarySheet({
       onClose={onClose}
       footer={
         summary !== undefined && (
-          <Button label="Share summary" icon={Share2} onPress={() => shareSummary(summary)} />
+          <Button label="Share summary" icon={Share2} onPress={() => shareText(summary)} />
         )
       }
     >

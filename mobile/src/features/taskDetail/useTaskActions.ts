@@ -2,11 +2,11 @@ import { getTaskLink } from '@tidelane/domain/links';
 import type { Task } from '@tidelane/domain/model/task';
 import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
 import { v4 as createUuid } from 'uuid';
-import { useServices } from '../../services/AppServices';
 import { useAppNavigation } from '../../store/routes';
 import { useCommands } from '../../store/useCommands';
 import { confirmAction } from '../../ui/confirmAction';
 import { showToast } from '../../ui/showToast';
+import { useShareText } from '../../ui/useShareText';
 import { useSetTaskArchived } from '../tasks/useSetTaskArchived';
 
 interface TaskActions {
@@ -20,7 +20,7 @@ interface TaskActions {
 
 /** `onRemove` is called after the user archives or deletes `task`. */
 export function useTaskActions(task: Task, onRemove: () => void): TaskActions {
-  const { sharing } = useServices().device;
+  const shareText = useShareText();
   const navigation = useAppNavigation();
   const { dispatch } = useCommands();
   const setTaskArchived = useSetTaskArchived();
@@ -28,9 +28,7 @@ export function useTaskActions(task: Task, onRemove: () => void): TaskActions {
 
   return {
     shareLink() {
-      sharing
-        .shareText(getTaskLink(task))
-        .catch(() => showToast({ message: 'Could not share the link. Try again.' }));
+      shareText(getTaskLink(task));
     },
 
     duplicateTask() {

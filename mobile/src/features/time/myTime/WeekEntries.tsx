@@ -1,13 +1,10 @@
 import type { TimeEntry } from '@tidelane/domain/model/timeEntry';
-import { addDays } from '@tidelane/domain/days';
-import type { Day } from '@tidelane/domain/model/base';
 import { formatDuration } from '@tidelane/domain/time/durations';
 import { sumDurations } from '@tidelane/domain/time/loggedTime';
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useDayFormat } from '../../../store/useDayFormat';
 import { useDocuments } from '../../../store/useDocuments';
-import { useToday } from '../../../store/useToday';
 import { Text } from '../../../ui/Text';
 import { LoadingState } from '../../shell/LoadingState';
 import { EntryRow } from '../entries/EntryRow';
@@ -24,16 +21,10 @@ interface WeekEntriesProps {
 
 /** The user's entries by day. Each can restart its task. */
 export function WeekEntries({ entries, isLoading, onEditEntry }: WeekEntriesProps): ReactElement {
-  const today = useToday();
-  const { formatDay } = useDayFormat();
+  const { formatDayHeading } = useDayFormat();
   const getTaskTitle = useTaskTitles(entries);
   const tasksById = useDocuments(tables => tables.tasks);
   const projectsById = useDocuments(tables => tables.projects);
-
-  function getDayTitle(day: Day): string {
-    if (day === today) return 'Today';
-    return day === addDays(today, -1) ? 'Yesterday' : formatDay(day, 'weekdayDayMonth');
-  }
 
   function renderEntry(entry: TimeEntry): ReactElement {
     const task = tasksById.get(entry.task_id);
@@ -62,7 +53,7 @@ export function WeekEntries({ entries, isLoading, onEditEntry }: WeekEntriesProp
       {Object.entries(groupBy(entries, entry => entry.day)).map(([day, dayEntries]) => (
         <RowGroup
           key={day}
-          title={getDayTitle(day)}
+          title={formatDayHeading(day)}
           detail={formatDuration(sumDurations(dayEntries))}
         >
           {dayEntries.map(renderEntry)}
