@@ -33,6 +33,7 @@ export function ImportProjectSheet({
     <Sheet
       visible
       title="Name the project"
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Start import" onPress={submitForm} />}
     >
