@@ -69,17 +69,21 @@ export class TaskFeed {
   private listenToChanges(cursor: Instant, startTime: Promise<Instant>, signal: AbortSignal): void {
     const { firestore, workspaceId, documents } = this.options;
     let readUntil = cursor - OVERLAP_MS;
+    let newestTasks: Task[] = [];
     let catchUp = Promise.resolve();
 
     const query = { ...queryChangedTasks(workspaceId, readUntil), limit: WINDOW_SIZE };
     const unsubscribe = listenToQuery(firestore, query, update => {
       documents.mergeDocuments('tasks', update.changed);
       if (!update.isFromServer) return;
-      const newestTasks = update.listAll();
-      const since = readUntil;
-      readUntil = Math.max(readUntil, newestTasks[0]?.updated_at ?? 0);
+      newestTasks = update.listAll();
       // One failure rejects the rest of the chain, so the cursor never passes an unread change.
-      catchUp = catchUp.then(() => this.completeCatchUp(newestTasks, since, startTime, signal));
+      catchUp = catchUp.then(() => {
+        // A queued step takes the latest window, so a burst of commits is paged through once.
+        const since = readUntil;
+        readUntil = Math.max(readUntil, newestTasks[0]?.updated_at ?? 0);
+        return this.completeCatchUp(newestTasks, since, startTime, signal);
+      });
       catchUp.catch(() => this.retryAfterFailure(signal));
     });
     signal.addEventListener('abort', unsubscribe);
