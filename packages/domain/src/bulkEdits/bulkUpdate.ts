@@ -1,9 +1,8 @@
-import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
-import type { WriteContext } from '../commands/context';
 import { defineCommand } from '../commands/definitions';
-import { editTask, taskChangesSchema, type TaskChanges } from '../taskEdits/editTask';
+import { editTask, taskChangesSchema } from '../taskEdits/editTask';
 import { taskReferenceSchema } from '../tasks/requireTask';
+import { preloadReferences } from '../tasks/taskFields';
 import { createBulkSchema } from './createBulkSchema';
 import { findTasks } from './findTasks';
 
@@ -18,7 +17,11 @@ export const bulkUpdateCommand = defineCommand({
     const tasksById = findTasks(context, edits);
     preloadReferences(
       context,
-      edits.map(edit => edit.changes),
+      edits.map(({ changes }) => ({
+        assignee_ids: changes.add_assignee_ids,
+        label_ids: changes.add_label_ids,
+        category_id: changes.category_id,
+      })),
     );
     for (const { task_id, changes } of edits) {
       const task = tasksById.get(task_id);
@@ -26,19 +29,3 @@ export const bulkUpdateCommand = defineCommand({
     }
   },
 });
-
-/** Reads the documents that `editTask` validates, in one round trip per collection. */
-function preloadReferences(
-  { transaction, workspaceId }: WriteContext,
-  changesList: TaskChanges[],
-): void {
-  const references = [
-    ['members', changesList.flatMap(changes => changes.add_assignee_ids)],
-    ['labels', changesList.flatMap(changes => changes.add_label_ids)],
-    ['categories', changesList.map(changes => changes.category_id)],
-  ] as const;
-  for (const [collection, ids] of references) {
-    const keys = uniq(compact(ids)).map(id => ({ workspace_id: workspaceId, id }));
-    transaction.getMany(collection, keys);
-  }
-}

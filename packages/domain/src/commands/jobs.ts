@@ -6,6 +6,9 @@ import { deriveId } from './deriveId';
 /** The number of documents that one job step processes. */
 export const JOB_PAGE_SIZE = 400;
 
+/** A task or a plan holds up to 80 kB, and a commit's 10 MiB limit counts deleted documents too. */
+export const LARGE_DOCUMENT_PAGE_SIZE = 100;
+
 /** Commits a job with the current transaction. The server runs it to completion afterwards. */
 export function enqueueJob<Params>(
   context: WriteContext,
@@ -24,7 +27,7 @@ export function enqueueJob<Params>(
 
 /** Deletes up to one page of the documents that `queries` select. Returns whether any may remain. */
 export function deletePage({ transaction }: WriteContext, queries: Query[]): boolean {
-  let remainingCount = JOB_PAGE_SIZE;
+  let remainingCount = LARGE_DOCUMENT_PAGE_SIZE;
   for (const query of queries) {
     const documents = transaction.query({ ...query, limit: remainingCount });
     documents.forEach(document => transaction.delete(query.collection, document));

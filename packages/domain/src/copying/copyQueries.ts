@@ -1,10 +1,7 @@
-import { JOB_PAGE_SIZE } from '../commands/jobs';
+import { JOB_PAGE_SIZE, LARGE_DOCUMENT_PAGE_SIZE } from '../commands/jobs';
 import type { Query } from '../data/query';
 import { queryByProject, type ProjectScope } from '../data/scopeQueries';
 import type { TaskKey } from '../tasks/taskScope';
-
-/** A task or a plan holds up to 80 kB of text, and a commit is limited to 10 MiB. */
-const LARGE_DOCUMENT_PAGE_SIZE = 100;
 
 const PAGE_SIZES = {
   tasks: LARGE_DOCUMENT_PAGE_SIZE,

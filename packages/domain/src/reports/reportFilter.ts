@@ -5,6 +5,7 @@ import type { Project } from '../model/project';
 import type { Task } from '../model/task';
 import type { TimeEntry } from '../model/timeEntry';
 import { createTextSchema, idSchema, userIdSchema } from '../schemas';
+import { isOpen, isOverdue } from '../tasks/progress';
 import type { Period } from './periods';
 
 /** The client name under which the projects without a client are reported. */
@@ -75,7 +76,7 @@ export class ReportScope {
   /** Archived tasks and projects do not count. */
   includesOpen(task: ReportTask): boolean {
     return (
-      task.completed_at === null &&
+      isOpen(task) &&
       !task.archived &&
       this.projectsById.get(task.project_id)?.archived === false &&
       this.includesAnyUser(task.assignee_ids)
@@ -83,7 +84,7 @@ export class ReportScope {
   }
 
   includesOverdue(task: ReportTask, today: Day): boolean {
-    return this.includesOpen(task) && task.due_date !== null && task.due_date < today;
+    return this.includesOpen(task) && isOverdue(task, today);
   }
 }
 

@@ -4,13 +4,12 @@ import { Refusal } from '../commands/Refusal';
 import type { Day } from '../model/base';
 import type { TimeEntry } from '../model/timeEntry';
 import { idSchema } from '../schemas';
-import { requireTask } from '../tasks/requireTask';
-import { getTaskScope } from '../tasks/taskScope';
 import { createManualEntry } from './createManualEntry';
 import { formatDuration } from './durations';
 import { createInterval, entryFieldsSchema } from './entryRules';
 import { deleteEntry, insertEntry, updateEntry } from './entryWrites';
 import { entryReferenceSchema, requireEntry, requireEntryAccess } from './requireEntry';
+import { requireTrackableTask } from './requireTrackableTask';
 import { recordTimerEnd } from './timerState';
 
 export const createEntryCommand = defineCommand({
@@ -20,7 +19,8 @@ export const createEntryCommand = defineCommand({
   getTypedText: ({ duration_sec, day, note }) =>
     `${formatDuration(duration_sec)} on ${day}\n${note}`.trim(),
   apply(context, { project_id, task_id, entry_id, ...fields }): void {
-    const key = { ...getTaskScope(requireTask(context, { project_id, task_id })), id: entry_id };
+    requireTrackableTask(context, { project_id, task_id });
+    const key = { workspace_id: context.workspaceId, project_id, task_id, id: entry_id };
     requireUnusedId(context, 'time_entries', key);
     insertEntry(
       context.transaction,

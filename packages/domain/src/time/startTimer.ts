@@ -1,13 +1,12 @@
 import moment from 'moment';
 import { z } from 'zod';
-import type { CommandContext, WriteContext } from '../commands/context';
 import { requireUnusedId } from '../commands/guards';
 import type { Instant } from '../model/base';
 import type { TimeEntry, TimerState } from '../model/timeEntry';
-import { requireActiveProject } from '../projects/requireProject';
 import { idSchema } from '../schemas';
-import { requireTask, taskReferenceSchema } from '../tasks/requireTask';
+import { taskReferenceSchema } from '../tasks/requireTask';
 import { insertEntry } from './entryWrites';
+import { requireTrackableTask, type TrackingContext } from './requireTrackableTask';
 import { stopEntry, stopLatestTimer } from './stopTimer';
 import { queryNextTimer, queryPreviousTimer, queryTimersStartedAt } from './timeQueries';
 import { getTimerState, recordTimerStart } from './timerState';
@@ -24,24 +23,18 @@ export const timerStartSchema = taskReferenceSchema.extend({
 
 type TimerStart = z.infer<typeof timerStartSchema>;
 
-type StartContext = WriteContext & Pick<CommandContext, 'issuedAt'>;
-
 /** Starts a timer at the moment of the tap, and stops the one that was running at that moment. */
-export function startTimer(context: StartContext, start: TimerStart): void {
+export function startTimer(context: TrackingContext, start: TimerStart): void {
   const { transaction } = context;
   const scope = { workspace_id: context.workspaceId, project_id: start.project_id };
-  const task = transaction.get('tasks', { ...scope, id: start.task_id });
-  // Time tracked offline is kept up to the task's deletion, as it would have been online.
-  const isDeletedAfterTap = task?.deleted === true && task.updated_at > context.issuedAt;
-  if (isDeletedAfterTap) requireActiveProject(context, start.project_id);
-  else requireTask(context, start);
+  const cutoff = requireTrackableTask(context, start);
   requireUnusedId(context, 'time_entries', { ...scope, id: start.entry_id });
 
   const entry = insertTimer(context, start);
-  if (isDeletedAfterTap) stopEntry(transaction, entry, task.updated_at);
+  if (cutoff !== null) stopEntry(transaction, entry, cutoff);
 }
 
-function insertTimer(context: StartContext, start: TimerStart): TimeEntry {
+function insertTimer(context: TrackingContext, start: TimerStart): TimeEntry {
   const { transaction } = context;
   const latest = getTimerState(transaction, context.actorId);
   const startedAt = getStartInstant(context, start, latest);
@@ -55,7 +48,7 @@ function insertTimer(context: StartContext, start: TimerStart): TimeEntry {
 }
 
 function getStartInstant(
-  context: StartContext,
+  context: TrackingContext,
   start: TimerStart,
   latest: TimerState | undefined,
 ): Instant {
@@ -66,7 +59,7 @@ function getStartInstant(
 
 /** Inserts a start that arrived after a later one between its neighbors, so that none overlap. */
 function insertDelayedTimer(
-  context: StartContext,
+  context: TrackingContext,
   start: TimerStart,
   startedAt: Instant,
   latest: TimerState,
@@ -84,7 +77,7 @@ function insertDelayedTimer(
 }
 
 function insertRunningEntry(
-  context: StartContext,
+  context: TrackingContext,
   start: TimerStart,
   startedAt: Instant,
 ): TimeEntry {

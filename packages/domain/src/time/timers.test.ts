@@ -146,6 +146,42 @@ test('a timer started offline keeps its time up to the deletion of its task', ()
   expect(getDuration(id)).toBe(HOUR_SEC);
 });
 
+test('a timer tracked offline before its project was archived is kept', () => {
+  const { project_id, taskA, executeAt, startTimer, stopTimer, getDuration } = createFixture();
+  executeAt('13:00', 'project.set_archived', { project_id, archived: true }, { userId: 'ana' });
+
+  const id = startTimer('14:00', taskA, { tappedAt: '09:00' });
+  stopTimer('14:00', id, { tappedAt: '12:00' });
+
+  expect(getDuration(id)).toBe(3 * HOUR_SEC);
+});
+
+test('a start after the archiving of its project is refused', () => {
+  const { project_id, taskA, executeAt, startTimer } = createFixture();
+  executeAt('10:00', 'project.set_archived', { project_id, archived: true }, { userId: 'ana' });
+
+  expect(() => startTimer('11:00', taskA)).toThrow('This project is archived');
+});
+
+test.each([
+  ['task.delete', ({ taskA }) => taskA],
+  ['project.set_archived', ({ project_id }) => ({ project_id, archived: true })],
+])('a manual entry logged offline before %s is kept', (type, createPayload) => {
+  const fixture = createFixture();
+  const entry_id = randomUUID();
+  const fields = { entry_id, day: '2027-03-10', duration_sec: HOUR_SEC, note: '', billable: true };
+  fixture.executeAt('10:00', type, createPayload(fixture), { userId: 'ana' });
+
+  fixture.executeAt(
+    '11:00',
+    'time_entry.create',
+    { ...fixture.taskA, ...fields },
+    { tappedAt: '09:00' },
+  );
+
+  expect(fixture.getDuration(entry_id)).toBe(HOUR_SEC);
+});
+
 test('a start after the deletion of its task is refused', () => {
   const { taskA, executeAt, startTimer } = createFixture();
   executeAt('10:00', 'task.delete', taskA);
