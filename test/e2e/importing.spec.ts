@@ -1,7 +1,10 @@
-import { read, write } from '@e965/xlsx';
 import type { Page } from '@playwright/test';
 import { createTestWorkspace, type TestWorkspace } from '../../dev/data/testWorkspace';
-import { generateCsv, previewContent } from '../../packages/domain/test/importSamples';
+import {
+  createWorkbook,
+  generateCsv,
+  previewContent,
+} from '../../packages/domain/test/importSamples';
 import { chooseOption, expectCardTitles, getCard } from './support/board';
 import { expect, test } from './support/fixtures';
 import {
@@ -61,10 +64,12 @@ async function expectOneCompleteImport(page: Page, workspace: TestWorkspace) {
 test.describe('Import and export', { tag: '@import' }, () => {
   test('a workbook is corrected in the preview and becomes a board', async ({ page }) => {
     const workspace = await openImportAsAdmin(page);
-    const workbook = read('Task,Progress,Owner\nPromoção,Open,Ana Lima\nInvoice,Paid,Zoe', {
-      type: 'string',
-    });
-    await chooseFile(page, 'Harbor.xlsx', write(workbook, { type: 'buffer', bookType: 'xlsx' }));
+    const rows = [
+      ['Task', 'Progress', 'Owner'],
+      ['Promoção', 'Open', 'Ana Lima'],
+      ['Invoice', 'Paid', 'Zoe'],
+    ];
+    await chooseFile(page, 'Harbor.xlsx', createWorkbook({ Tasks: rows }));
 
     await page.getByRole('tab', { name: '1 note' }).click();
     await expect(getVisibleText(page, 'Row 3')).toBeVisible();

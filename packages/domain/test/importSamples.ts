@@ -1,3 +1,4 @@
+import { utils, write } from '@e965/xlsx';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
@@ -39,4 +40,12 @@ export function generateCsv(rowCount: number) {
     return `Task ${index + 1},Notes on task ${index + 1},${statuses[index % 3]},"Design, Round ${index % 5}",${deadline}`;
   });
   return ['Title,Description,Status,Labels,Deadline', ...rows].join('\n');
+}
+
+export function createWorkbook(rowsBySheet: Record<string, unknown[][]>, properties = {}) {
+  const workbook = { ...utils.book_new(), Workbook: { WBProps: properties } };
+  for (const [name, rows] of Object.entries(rowsBySheet)) {
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
+  }
+  return write(workbook, { type: 'buffer', bookType: 'xlsx', compression: true });
 }

@@ -1,7 +1,7 @@
-import { utils, write } from '@e965/xlsx';
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import {
+  createWorkbook,
   generateCsv,
   getSamplePath,
   IMPORT_ENVIRONMENT,
@@ -14,14 +14,6 @@ import { readImportFile, readPastedText } from './readSource';
 const CLEAN_CSV = readFileSync(getSamplePath('tasks.csv'), 'utf8');
 const ROWS = Papa.parse(CLEAN_CSV.trim()).data;
 const [HEADER, ...BODY] = ROWS;
-
-function createWorkbook(rowsBySheet, properties = {}) {
-  const workbook = { ...utils.book_new(), Workbook: { WBProps: properties } };
-  for (const [name, rows] of Object.entries(rowsBySheet)) {
-    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
-  }
-  return write(workbook, { type: 'buffer', bookType: 'xlsx', compression: true });
-}
 
 function listTitles(preview) {
   return preview.tasks.map(task => task.title);
