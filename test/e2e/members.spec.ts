@@ -82,6 +82,7 @@ test.describe('members', { tag: '@people' }, () => {
     await getButton(page, 'Open email').click();
     await getButton(page, 'Verify email').click();
     await getButton(page, 'Accept').click();
+    await getButton(page, `Switch workspace, now ${workspace.name}`).click();
     await expect(getButtonByPrefix(page, workspace.name)).toContainText('Member');
   });
 

@@ -28,3 +28,14 @@ export const selectOpenTasksByAssignee = createTableSelector(
 export function selectAssignedTasks(tables: Tables, assigneeId: AssigneeId): Task[] {
   return selectOpenTasksByAssignee(tables).get(assigneeId) ?? NO_TASKS;
 }
+
+export function selectIsSoloWorkspace(tables: Tables): boolean {
+  return tables.members.size === 1;
+}
+
+/** The open tasks assigned to `userId`, or all open tasks if the workspace has no other member. */
+export function selectOwnTasks(tables: Tables, userId: string): Task[] {
+  return selectIsSoloWorkspace(tables)
+    ? selectOpenTasks(tables)
+    : selectAssignedTasks(tables, userId);
+}

@@ -37,7 +37,11 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
       <EmptyState
         icon={CalendarDays}
         title="No projects yet"
-        message="Deadlines show up here once an admin adds a project on the Projects tab."
+        message="Deadlines show up here once the workspace has a project."
+        action={{
+          label: 'Go to Projects',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Projects' }),
+        }}
       />
     );
   }

@@ -3,6 +3,7 @@ import type { Invitation } from '@tidelane/domain/model/member';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { showErrorToast, useCommands } from '../../store/useCommands';
+import { useSession } from '../../store/useSession';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
@@ -19,20 +20,23 @@ interface ReceivedInvitationCardProps {
 
 type Answer = 'accept' | 'decline';
 
-/** An invitation to a workspace, with Accept and Decline. */
+/** An invitation to a workspace, with Decline and Accept, which opens the workspace. */
 export function ReceivedInvitationCard({ invitation }: ReceivedInvitationCardProps): ReactElement {
   const { id, workspace_id, workspace_name, role } = invitation;
   const styles = useStyles();
+  const session = useSession();
   const { execute } = useCommands();
   const expiryText = useExpiryText(invitation);
 
   const reply = useMutation({
     mutationFn: (answer: Answer) =>
       execute(`invitation.${answer}`, { invitation_id: id }, { workspaceId: workspace_id }),
-    onSuccess: (_, answer) =>
+    onSuccess: (_, answer) => {
+      if (answer === 'accept') session.openWorkspace(workspace_id);
       showToast({
         message: answer === 'accept' ? `You joined ${workspace_name}` : 'Invitation declined',
-      }),
+      });
+    },
     onError: showErrorToast,
   });
   const pendingAnswer = reply.isPending ? reply.variables : undefined;

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenScrollView } from '../../ui/ScreenScrollView';
 import { SectionCardList } from '../../ui/SectionCardList';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { selectAssignedTasks } from '../assignees/assigneeSelectors';
+import { selectOwnTasks } from '../assignees/assigneeSelectors';
 import { WorkspaceHeader } from '../shell/WorkspaceHeader';
 import { TasksLoadingGate } from '../team/TasksLoadingGate';
 import { MyTaskRow } from './MyTaskRow';
@@ -22,7 +22,7 @@ const GROUPING_OPTIONS = groupingSchema.options.map(value => ({ value, label: `B
 export function MyWorkScreen(): ReactElement {
   const userId = useUserId();
   const today = useToday();
-  const tasks = useFocusedDocuments(tables => selectAssignedTasks(tables, userId));
+  const tasks = useFocusedDocuments(tables => selectOwnTasks(tables, userId));
   const projects = useFocusedDocuments(selectActiveProjects);
   const grouping = useSavedValue(SAVED_GROUPING_NAME, groupingSchema) ?? 'date';
   const caption = grouping === 'project' ? 'column' : 'project';

@@ -4,10 +4,12 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../store/routes';
+import { useDocuments } from '../../store/useDocuments';
 import { useUserId } from '../../store/useSession';
 import { useWorkspaceStatus } from '../../store/useWorkspace';
 import { createStyles } from '../../ui/createStyles';
 import { StatTile } from '../../ui/StatTile';
+import { selectIsSoloWorkspace } from '../assignees/assigneeSelectors';
 import { useDueTasks } from './useDueTasks';
 
 const LOADING_FIGURES = { value: '–', caption: 'Loading…' };
@@ -19,8 +21,9 @@ export function DueStats(): ReactElement {
   const userId = useUserId();
   const { areTasksLoaded } = useWorkspaceStatus();
   const { thisWeek, overdue } = useDueTasks();
+  const isSolo = useDocuments(selectIsSoloWorkspace);
 
-  const ownCount = thisWeek.filter(task => task.assignee_ids.includes(userId)).length;
+  const ownCount = thisWeek.filter(task => isSolo || task.assignee_ids.includes(userId)).length;
   const projectCount = new Set(overdue.map(task => task.project_id)).size;
   const weekFigures = {
     value: thisWeek.length,

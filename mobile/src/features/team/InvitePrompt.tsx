@@ -1,19 +1,23 @@
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../store/routes';
+import { useState, type ReactElement } from 'react';
 import { useDocuments } from '../../store/useDocuments';
 import { EmptyState } from '../../ui/EmptyState';
+import { selectIsSoloWorkspace } from '../assignees/assigneeSelectors';
+import { InviteSheet } from '../members/InviteSheet';
 
-/** Leads the only member of a workspace, who is its admin, to the Members screen. */
+/** Lets the only member of a workspace, who is its admin, invite others. */
 export function InvitePrompt(): ReactElement | null {
-  const navigation = useAppNavigation();
-  if (useDocuments(tables => tables.members.size) > 1) return null;
+  const [isInviting, setIsInviting] = useState(false);
+  if (!useDocuments(selectIsSoloWorkspace)) return null;
   return (
-    <EmptyState
-      icon={Users}
-      title="It is just you so far"
-      message="Invite your team to see who is doing what."
-      action={{ label: 'Go to Members', onPress: () => navigation.navigate('Members') }}
-    />
+    <>
+      <EmptyState
+        icon={Users}
+        title="It is just you so far"
+        message="Invite your team to see who is doing what."
+        action={{ label: 'Invite people', onPress: () => setIsInviting(true) }}
+      />
+      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+    </>
   );
 }

@@ -24,6 +24,8 @@ export function TimeSection({ task, isReadOnly }: TaskSectionProps): ReactElemen
   const [isAdding, setIsAdding] = useState(false);
   const loggedEntries = entries.filter(entry => entry.ended_at !== null);
   const hasTotals = !isLoading && loggedEntries.length > 0;
+  // A read-only card has no buttons, so a running timer alone would leave it blank.
+  const isEmpty = (isReadOnly ? loggedEntries : entries).length === 0;
 
   return (
     <View style={styles.section}>
@@ -33,7 +35,7 @@ export function TimeSection({ task, isReadOnly }: TaskSectionProps): ReactElemen
           detail={hasTotals ? `${formatDuration(sumDurations(entries))} in total` : undefined}
         />
         {hasTotals && <MemberTotals entries={loggedEntries} />}
-        {!isLoading && entries.length === 0 && (
+        {!isLoading && isEmpty && (
           <Text color="muted">
             {isReadOnly
               ? 'No time has been logged.'
