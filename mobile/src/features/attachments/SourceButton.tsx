@@ -26,9 +26,11 @@ export function SourceButton({ label, icon, disabled, onPress }: SourceButtonPro
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.brandTint,

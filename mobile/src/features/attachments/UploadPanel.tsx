@@ -120,4 +120,6 @@ export function UploadPanel({ task, fileStore }: UploadPanelProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ sources: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -15,7 +15,7 @@ import { useCalendarLayout } from './useCalendarLayout';
 /** The month or week. It does not scroll with the list, so its days are always drop targets. */
 export function MonthCard(gridProps: DayGridProps): ReactElement {
   const { formatDay } = useDayFormat();
-  const { hasTitles, isSideBySide } = useCalendarLayout();
+  const { hasTitles, isSideBySide, isFullWidth } = useCalendarLayout();
   const { paddingBottom } = useContentInsets();
   const { page } = gridProps;
   return (
@@ -24,6 +24,7 @@ export function MonthCard(gridProps: DayGridProps): ReactElement {
       style={[
         styles.card,
         hasTitles && styles.large,
+        isFullWidth && styles.fullWidth,
         isSideBySide && { marginBottom: paddingBottom, marginRight: 0 },
       ]}
     >
@@ -56,6 +57,14 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingTop: spacing.xs,
     overflow: 'hidden',
+  },
+  fullWidth: {
+    marginTop: 0,
+    marginHorizontal: 0,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
   },
   // The day's list has a flex of 1.
   large: { flex: 2 },

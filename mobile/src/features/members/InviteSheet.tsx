@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/showToast';
+import { Text } from '../../ui/Text';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { EMAIL_FIELD_PROPS } from '../auth/emailFieldProps';
 import { RoleOptions } from './RoleOptions';
@@ -56,7 +57,6 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
     <Sheet
       visible
       title="Invite people"
-      subtitle={`No email is sent. The invitation waits in their Tidelane app for ${INVITATION_LIFETIME_DAYS} days.`}
       onClose={onClose}
       footer={
         <Button
@@ -66,6 +66,10 @@ export function InviteSheet({ onClose }: InviteSheetProps): ReactElement {
         />
       }
     >
+      <Text
+        variant="caption"
+        color="muted"
+      >{`No email is sent. The invitation waits in their Tidelane app for ${INVITATION_LIFETIME_DAYS} days.`}</Text>
       <FormTextField
         {...EMAIL_FIELD_PROPS}
         control={form.control}

@@ -31,11 +31,13 @@ export function ActionPlanCard({ task, answers }: ActionPlanRow): ReactElement {
         <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {task.title}
         </Text>
-        {!isOpen(task) && <Pill tone="success" icon={Check} label="Done" />}
-        <Pill
-          tone={answerCount === QUESTIONS.length ? 'brand' : 'neutral'}
-          label={`${answerCount} of ${QUESTIONS.length}`}
-        />
+        <View style={styles.pills}>
+          {!isOpen(task) && <Pill tone="success" icon={Check} label="Done" />}
+          <Pill
+            tone={answerCount === QUESTIONS.length ? 'brand' : 'neutral'}
+            label={`${answerCount} of ${QUESTIONS.length}`}
+          />
+        </View>
       </View>
       {summary !== '' && (
         <Text color="muted" numberOfLines={2}>
@@ -57,8 +59,9 @@ export function ActionPlanCard({ task, answers }: ActionPlanRow): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
+  title: { flexGrow: 1, flexBasis: '55%' },
+  pills: { flexDirection: 'row', gap: spacing.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   amount: { marginLeft: 'auto' },
 });

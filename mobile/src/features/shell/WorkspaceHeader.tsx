@@ -2,7 +2,6 @@ import { getFirstName } from '@tidelane/domain/profile/getFirstName';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppNavigation } from '../../store/routes';
 import { useMembership } from '../../store/useWorkspace';
 import { createStyles } from '../../ui/createStyles';
@@ -14,6 +13,8 @@ import { Touchable } from '../../ui/Touchable';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { ThemeToggle } from './ThemeToggle';
 
+const MAX_FONT_SCALE = 1.5;
+
 /** The header of the tabs: a greeting that opens the Workspace list, search, the bell and theme. */
 export function WorkspaceHeader(): ReactElement {
   const styles = useStyles();
@@ -23,21 +24,28 @@ export function WorkspaceHeader(): ReactElement {
   return (
     <ScreenHeader
       title={
-        <Touchable
-          aria-label={`Switch workspace, now ${workspaceName}`}
-          onPress={() => navigation.navigate('Workspaces')}
-          style={styles.switcher}
-        >
-          <Text variant="heading" numberOfLines={1}>
+        <>
+          {' '}
+          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             Hi, {getFirstName(membership?.display_name ?? '')}
           </Text>
-          <View style={styles.workspaceRow}>
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.workspaceName}>
+          <Touchable
+            aria-label={`Switch workspace, now ${workspaceName}`}
+            onPress={() => navigation.navigate('Workspaces')}
+            style={styles.switcher}
+          >
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.workspaceName}
+            >
               {workspaceName}
             </Text>
             <Icon icon={ChevronDown} size="sm" color="muted" />
-          </View>
-        </Touchable>
+          </Touchable>
+        </>
       }
       actions={
         <>
@@ -51,7 +59,13 @@ export function WorkspaceHeader(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  switcher: { justifyContent: 'center' },
-  workspaceRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  // The target extends up over the greeting.
+  switcher: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    marginTop: -spacing.xl,
+    paddingTop: spacing.xl,
+  },
   workspaceName: { flexShrink: 1 },
 }));

@@ -26,9 +26,8 @@ export function ChecklistToggle({
   const summary = items && `${items.filter(item => item.done).length} of ${items.length}`;
   return (
     <Touchable
-      aria-label={`Checklist of ${subtaskTitle}`}
+      aria-label={`Checklist of ${subtaskTitle}${summary ? `, ${summary} done` : ''}`}
       aria-expanded={isExpanded}
-      accessibilityHint={summary && `${summary} done`}
       onPress={onPress}
       style={styles.toggle}
     >

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../store/useToday';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { MemberTimerLine } from '../time/MemberTimerLine';
 import { AssigneeAvatar } from './AssigneeAvatar';
 import { LoadBar } from './LoadBar';
@@ -29,6 +30,14 @@ export function AssigneeSummary({
   const { member, name, tasks } = assignee;
   const overdueCount = countOverdue(tasks, useToday());
   const heavyDayText = useHeavyDayText(member ? tasks : []);
+  const isNarrow = useIsNarrow();
+  const warnings = (overdueCount > 0 || heavyDayText !== null) && (
+    <View style={isNarrow ? styles.warningsBelow : styles.warningsBeside}>
+      {overdueCount > 0 && <Pill label={`${overdueCount} overdue`} tone="danger" />}
+      {heavyDayText !== null && <Pill label={heavyDayText} tone="warning" icon={TriangleAlert} />}
+    </View>
+  );
+
   return (
     <>
       <View style={styles.header}>
@@ -40,13 +49,9 @@ export function AssigneeSummary({
           <Text variant="caption" color="muted">
             {member ? describeMember(tasks.length, weekHours) : describeUnassigned(tasks.length)}
           </Text>
+          {isNarrow && warnings}
         </View>
-        <View style={styles.warnings}>
-          {overdueCount > 0 && <Pill label={`${overdueCount} overdue`} tone="danger" />}
-          {heavyDayText !== null && (
-            <Pill label={heavyDayText} tone="warning" icon={TriangleAlert} />
-          )}
-        </View>
+        {!isNarrow && warnings}
       </View>
       {tasks.length > 0 && <LoadBar tasks={tasks} maxCount={maxTaskCount} />}
       {member && <MemberTimerLine userId={member.id} />}
@@ -66,5 +71,6 @@ function describeUnassigned(openCount: number): string {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  warnings: { alignItems: 'flex-end', gap: spacing.xxs, maxWidth: '40%' },
+  warningsBelow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  warningsBeside: { alignItems: 'flex-end', gap: spacing.xxs, maxWidth: '40%' },
 });

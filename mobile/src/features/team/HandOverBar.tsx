@@ -32,7 +32,7 @@ export function HandOverBar({
           <Button label="Clear selection" variant="ghost" onPress={onClearSelection} />
         ) : (
           <Text variant="caption" color="muted" style={styles.hint}>
-            Tick tasks to choose only some
+            Or select some tasks
           </Text>
         )}
         <HandOverSelect

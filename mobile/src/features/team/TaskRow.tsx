@@ -6,6 +6,7 @@ import { createStyles } from '../../ui/createStyles';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 import { useOpenTask } from '../tasks/useOpenTask';
 import { DeadlineButton } from './DeadlineButton';
@@ -24,6 +25,13 @@ export function TaskRow({ task, caption, leading, trailing }: TaskRowProps): Rea
   const styles = useStyles();
   const openTask = useOpenTask();
   const priority = PRIORITY_STYLES[task.priority];
+  const isNarrow = useIsNarrow();
+  const captionText = caption ? (
+    <Text variant="caption" color="muted" numberOfLines={1} style={styles.caption}>
+      {caption}
+    </Text>
+  ) : null;
+
   return (
     <View style={styles.row}>
       {/* The button lies behind the content, because a button must not contain other controls. */}
@@ -39,13 +47,12 @@ export function TaskRow({ task, caption, leading, trailing }: TaskRowProps): Rea
           <Text variant="bodyStrong" numberOfLines={2}>
             {task.title}
           </Text>
+          {isNarrow && captionText}
         </View>
         <View style={styles.details}>
           <View aria-hidden style={styles.facts}>
             <Pill {...priority} />
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.caption}>
-              {caption}
-            </Text>
+            {!isNarrow && captionText}
           </View>
           <DeadlineButton task={task} />
         </View>

@@ -60,6 +60,12 @@ export function TeamTotals({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
-  totals: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.xs,
+  },
+  totals: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
 });

@@ -47,7 +47,7 @@ export function BarRow({ row, maxValue }: BarRowProps): ReactElement {
       {row.leading}
       <View style={styles.content}>
         <View style={styles.row}>
-          <Text numberOfLines={1} style={styles.label}>
+          <Text numberOfLines={2} style={styles.label}>
             {row.label}
           </Text>
           <Text variant="bodyStrong">{row.valueText}</Text>

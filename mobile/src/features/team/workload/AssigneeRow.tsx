@@ -1,4 +1,3 @@
-import { getFirstName } from '@tidelane/domain/profile/getFirstName';
 import { spacing } from '@tidelane/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +30,6 @@ export function AssigneeRow({
   const { nameWidth, padding } = useGridLayout();
   const { isTablet } = useLayout();
   const today = useToday();
-  const shortName = assignee.member ? getFirstName(assignee.name) : 'None';
 
   function renderCell(column: GridColumn, index: number): ReactElement {
     const cellKey = getCellKey(assignee, column);
@@ -49,27 +47,27 @@ export function AssigneeRow({
   }
 
   return (
-    <CardSegment style={[styles.row, { paddingHorizontal: padding }]}>
-      <View style={[styles.assignee, isTablet && styles.wideAssignee, { width: nameWidth }]}>
+    <CardSegment style={[isTablet && styles.row, { paddingHorizontal: padding }]}>
+      <View style={[styles.assignee, isTablet ? { width: nameWidth } : styles.aboveCells]}>
         <AssigneeAvatar assignee={assignee} size="small" />
         <Text
-          variant={isTablet ? 'bodyStrong' : 'micro'}
-          color={isTablet ? 'default' : 'muted'}
+          variant={isTablet ? 'bodyStrong' : 'captionStrong'}
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
           style={styles.name}
         >
-          {isTablet ? assignee.name : shortName}
+          {assignee.name}
         </Text>
       </View>
-      {columns.map(renderCell)}
+      <View style={styles.cells}>{columns.map(renderCell)}</View>
     </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  assignee: { alignItems: 'center' },
-  wideAssignee: { flexDirection: 'row', gap: spacing.sm },
+  assignee: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  aboveCells: { padding: spacing.xxs, paddingTop: spacing.sm },
+  cells: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   name: { flexShrink: 1 },
 });

@@ -31,6 +31,6 @@ export function CellTask({ task, assigneeId }: CellTaskProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segment: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  segment: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   card: { borderRadius: radii.control },
 });

@@ -64,9 +64,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: spacing.md,
-    paddingTop: spacing.sm,
-    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
   },
-  pager: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  pager: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -spacing.md,
+  },
   title: { flexShrink: 1 },
 });

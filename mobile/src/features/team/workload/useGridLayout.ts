@@ -4,7 +4,8 @@ import { useContext } from 'react';
 import { ContentWidthContext, useContentInsets } from '../../../ui/useContentInsets';
 import { useLayout } from '../../../ui/useLayout';
 
-const PHONE_METRICS = { nameWidth: 40, padding: spacing.xs };
+/** On a phone each name is above its cells, so there is no name column. */
+const PHONE_METRICS = { nameWidth: 0, padding: spacing.md };
 const TABLET_METRICS = { nameWidth: 180, padding: spacing.lg };
 const CARD_BORDER_WIDTH = 1;
 /** The columns for overdue and undated tasks. */

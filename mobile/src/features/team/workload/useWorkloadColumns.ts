@@ -19,6 +19,8 @@ export type GridColumn = WorkloadColumn & {
   isCurrent?: boolean;
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const OVERDUE_COLUMN: GridColumn = {
   kind: 'overdue',
   key: 'overdue',
@@ -75,7 +77,9 @@ export function useWorkloadColumns(
         ...range(periodCount).map(getPagePeriod).map(createColumn),
         UNDATED_COLUMN,
       ],
-      title: `${formatDay(firstDay, 'dayMonth')} – ${formatDay(lastDay, 'dayMonth')}`,
+      title: [firstDay, lastDay]
+        .map(day => formatDay(day, 'dayMonth').replaceAll(' ', NO_BREAK_SPACE))
+        .join(' – '),
     };
   }, [unit, pageIndex, periodCount, today, firstDayOfWeek, formatDay]);
 }
