@@ -35,6 +35,9 @@ interface ButtonProps extends ButtonAction {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A small button shares its line with a title, which it must not displace. */
+const SMALL_MAX_FONT_SCALE = 1.5;
+
 const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   primary: 'onBrand',
   secondary: 'default',
@@ -87,6 +90,7 @@ export function Button({
           variant={size === 'small' ? 'captionStrong' : 'bodyStrong'}
           color={color}
           align="center"
+          maxFontSizeMultiplier={size === 'small' ? SMALL_MAX_FONT_SCALE : undefined}
           style={styles.label}
         >
           {label}

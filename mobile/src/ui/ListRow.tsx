@@ -1,10 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** From this font scale, `trailing` goes below the text so that the title keeps its width. */
+const STACKED_FONT_SCALE = 1.5;
 
 interface ListRowProps {
   title: string;
@@ -42,6 +45,7 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const content = (
     <>
       {leading}
@@ -55,8 +59,9 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isStacked && trailing}
       {hasChevron && <Icon icon={ChevronRight} color="muted" />}
     </>
   );
@@ -90,4 +95,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  stackedTrailing: { flexDirection: 'row', marginTop: spacing.xxs },
 }));

@@ -5,6 +5,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHaptics } from './useHaptics';
 
+/** Keeps four segments on one line of a phone. */
+const MAX_FONT_SCALE = 1.4;
+
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -50,6 +53,7 @@ export function SegmentedControl<Value extends string>({
                   variant="captionStrong"
                   color={isSelected ? 'default' : 'muted'}
                   align="center"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                   {option.label}
                 </Text>

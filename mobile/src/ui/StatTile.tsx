@@ -32,7 +32,7 @@ export function StatTile({
       style={styles.tile}
     >
       <View style={styles.header}>
-        <Text variant="overline" color="muted" style={styles.label}>
+        <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4} style={styles.label}>
           {label}
         </Text>
         <IconTile icon={icon} tone={tone} size="small" />

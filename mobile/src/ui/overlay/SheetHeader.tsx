@@ -25,7 +25,7 @@ export function SheetHeader({ title, subtitle, action, onClose }: SheetHeaderPro
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={2}>
+            <Text variant="caption" color="muted" numberOfLines={2} style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}
@@ -48,4 +48,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.lg },
   titles: { flex: 1 },
+  subtitle: { marginBottom: spacing.sm },
 }));
