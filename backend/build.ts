@@ -29,6 +29,8 @@ function writeManifest(): void {
   };
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(manifest, null, 2));
+  // Only the emulator reads this file. Without it, the emulator would prompt for the parameter.
+  writeFileSync(path.join(OUTPUT_DIRECTORY, '.env.local'), 'COMMAND_MIN_INSTANCES=0\n');
 }
 
 /** Writes the deployable functions package to backend/dist. */

@@ -55,6 +55,11 @@ describe('a workspace', () => {
     ).rejects.toMatchObject({ code: 'invalid' });
   });
 
+  test('accepts a second creation by its owner, as after a lost reply', async () => {
+    await executeAsAdmin('workspace.create', { name: workspace.name });
+    expect(await workspace.fetchAll('members')).toHaveLength(1);
+  });
+
   test('shows its new name in every membership', async () => {
     await workspace.addMember('viewer');
     await executeAsAdmin('workspace.rename', { name: '  Southlight ' });

@@ -15,7 +15,9 @@ const createWorkspace = defineCommand({
   permission: null,
   summary: 'Create a workspace',
   apply(context, { name }): void {
-    insertWorkspace(context, name);
+    const existing = context.transaction.get('workspaces', { id: context.workspaceId });
+    const isRetry = existing?.owner_id === context.actorId && !existing.deleted;
+    if (!isRetry) insertWorkspace(context, name);
   },
 });
 
