@@ -24,7 +24,7 @@ const environmentSchema = z.object({
   SOAK_CONCURRENCY: countSchema.default(1),
   SOAK_ONLINE_WORKSPACES: countSchema.default(1),
   SOAK_RECEIPTS: z.enum(['on', 'off']).default('on'),
-  SOAK_TIMEOUT_MINUTES: countSchema.default(30),
+  SOAK_TIMEOUT_MINUTES: countSchema.default(45),
 });
 
 export function readSettings(): SoakSettings {

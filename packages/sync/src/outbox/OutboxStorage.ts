@@ -6,6 +6,7 @@ import {
   listKeys,
   readKeys,
   removeKeys,
+  writeKeys,
   type KeyValueStorage,
 } from '../storage/KeyValueStorage';
 import type { OutboxEntry } from './OutboxEntry';
@@ -59,8 +60,8 @@ export class OutboxStorage {
       .filter(([, entry]) => entry)
       .map(([id, entry]) => [this.prefix + id, JSON.stringify(entry)]);
     try {
-      if (removedKeys.length > 0) await removeKeys(this.storage, removedKeys);
-      if (savedValues.length > 0) await this.storage.setMany(Object.fromEntries(savedValues));
+      await removeKeys(this.storage, removedKeys);
+      await writeKeys(this.storage, Object.fromEntries(savedValues));
     } catch {
       return false;
     }

@@ -28,6 +28,16 @@ export async function readKeys(
   return valuesByKey;
 }
 
+/** `setMany` for any number of `entries`. It is not atomic: a failure keeps the earlier batches. */
+export async function writeKeys(
+  storage: KeyValueStorage,
+  entries: Record<string, string>,
+): Promise<void> {
+  for (const batch of chunk(Object.entries(entries), MAX_KEYS_PER_CALL)) {
+    await storage.setMany(Object.fromEntries(batch));
+  }
+}
+
 /** `removeMany` for any number of `keys`. */
 export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
   for (const batch of chunk(keys, MAX_KEYS_PER_CALL)) await storage.removeMany(batch);
