@@ -2,6 +2,7 @@ import type { FirebaseClient } from '@tidelane/sync/firebaseClient';
 import type { FirebaseOptions } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { EMULATOR_PROJECT_ID } from './emulators/projectId';
 
@@ -25,5 +26,6 @@ export function connectEmulators(
 ): void {
   connectAuthEmulator(client.auth, `http://${host}:${authPort}`, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, host, firestorePort);
+  liteSdk.connectFirestoreEmulator(liteSdk.getFirestore(client.firestore.app), host, firestorePort);
   connectFunctionsEmulator(client.functions, host, functionsPort);
 }

@@ -23,6 +23,7 @@ export const PREBUNDLED_DEPENDENCIES = [
   'firebase/app',
   'firebase/auth',
   'firebase/firestore',
+  'firebase/firestore/lite',
   'firebase/functions',
   'linkifyjs',
   'moment',

@@ -10,10 +10,10 @@ import { SeededRandom } from './random';
 import { database } from './server';
 import { createTestWorkspace, type TestWorkspace } from './testWorkspace';
 
-export const BENCH_COLUMN_NAMES = ['To Do', 'In Progress', 'Review', 'Approved', 'Done'];
+const BENCH_COLUMN_NAMES = ['To Do', 'In Progress', 'Review', 'Approved', 'Done'];
 
 /** Each task has two of these ten, so one label keeps a fifth of the tasks. */
-export const BENCH_LABEL_NAMES = [
+const BENCH_LABEL_NAMES = [
   'Design',
   'Copy',
   'Social',

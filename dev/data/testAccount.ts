@@ -75,7 +75,10 @@ export class TestAccount {
     type: Type,
     payload: CommandPayload<Type>,
   ): Promise<CommandResult<Type>> {
-    const [outcome] = await this.sendCommands([buildCommand(workspaceId, type, payload)]);
+    const command = buildCommand(workspaceId, type, payload);
+    let [outcome] = await this.sendCommands([command]);
+    // As the outbox does: a parallel test can make the emulator time out on a lock.
+    if (outcome?.status === 'failed') [outcome] = await this.sendCommands([command]);
     if (outcome?.status === 'refused') throw new Refusal(outcome.code, outcome.message);
     if (outcome?.status !== 'applied') throw new Error(`The server failed on ${type}; see its log`);
     return outcome.result as CommandResult<Type>;

@@ -17,7 +17,8 @@ import { insertWorkspace } from '@tidelane/domain/workspaces/insertWorkspace';
 import { requireWorkspace } from '@tidelane/domain/workspaces/requireWorkspace';
 import { randomUUID } from 'node:crypto';
 import { pollUntil } from '../process/pollUntil';
-import { fetchDocument, fetchDocuments, runDomainTransaction, runJob } from './server';
+import { runSeedLogic } from './runSeedLogic';
+import { fetchDocument, fetchDocuments, runJob } from './server';
 import { createTestAccount, type TestAccount, type TestAccountOptions } from './testAccount';
 
 const JOB_STALL_THRESHOLD_MS = 25_000;
@@ -146,7 +147,7 @@ function runSeed<Result>(
   logic: (context: WriteContext) => Result,
 ): Promise<Result> {
   const operationId = randomUUID();
-  return runDomainTransaction((transaction, now) =>
+  return runSeedLogic((transaction, now) =>
     logic({ transaction, now, operationId, workspaceId, actorId: actor.id }),
   );
 }

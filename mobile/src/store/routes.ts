@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ReportDetailParams } from './reportRoutes';
 
-export interface ProjectParams {
+interface ProjectParams {
   projectId: string;
 }
 

@@ -55,7 +55,7 @@ export function selectProjectColumns(tables: Tables, projectId: string): Column[
 }
 
 /** Unarchived tasks, in no particular order. */
-export const selectTasksByProject = createTableSelector([tables => tables.tasks], tasks =>
+const selectTasksByProject = createTableSelector([tables => tables.tasks], tasks =>
   groupBy(
     [...tasks.values()].filter(task => !task.archived),
     task => task.project_id,

@@ -15,7 +15,6 @@ export const palette = [
 ] as const;
 
 const TINT_WEIGHT: Record<ColorScheme, number> = { light: 0.15, dark: 0.22 };
-const SHADE_WEIGHT = 0.52;
 const RGB_CHANNEL_OFFSETS = [1, 3, 5];
 
 function parseChannel(hex: string, offset: number): number {
@@ -35,9 +34,4 @@ export function mixColors(foreground: string, background: string, weight: number
 /** Returns an opaque background in the hue of `hex`, on which `colors.text` is readable. */
 export function getTint(hex: string, scheme: ColorScheme): string {
   return mixColors(hex, colorsByScheme[scheme].surface, TINT_WEIGHT[scheme]);
-}
-
-/** Returns a foreground in the hue of `hex`. For a palette colour it is readable on the tint. */
-export function getShade(hex: string, scheme: ColorScheme): string {
-  return mixColors(hex, colorsByScheme[scheme].text, SHADE_WEIGHT);
 }

@@ -1,8 +1,7 @@
 import { LABEL_KINDS } from '@tidelane/domain/labels/labelKinds';
 import type { Label, LabelCollection } from '@tidelane/domain/model/label';
-import { buildQuery } from '@tidelane/sync/remote/buildQuery';
+import { fetchCount } from '@tidelane/sync/remote/fetchCount';
 import { withTimeout } from 'es-toolkit';
-import { getCountFromServer } from 'firebase/firestore';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/AppServices';
@@ -40,13 +39,13 @@ export function DeleteLabelButton({
 
   /** Archived tasks are not on the device. Resolves to null when the server does not answer. */
   async function fetchTotalCount(): Promise<number | null> {
-    const query = buildQuery(firestore, queryTasks(label.workspace_id, label.id));
+    const query = queryTasks(label.workspace_id, label.id);
     setIsCounting(true);
-    const snapshot = await withTimeout(() => getCountFromServer(query), COUNT_TIMEOUT_MS).catch(
+    const taskCount = await withTimeout(() => fetchCount(firestore, query), COUNT_TIMEOUT_MS).catch(
       () => null,
     );
     setIsCounting(false);
-    return snapshot?.data().count ?? null;
+    return taskCount;
   }
 
   async function deleteLabel(): Promise<void> {

@@ -20,7 +20,7 @@ export interface CommandDefinition<Schema extends z.ZodType = z.ZodType, Result 
 }
 
 /** Derives further writes from the changes that a command or a job step made. */
-export type Reaction = (context: WriteContext) => void;
+type Reaction = (context: WriteContext) => void;
 
 export interface JobDefinition<Params = unknown> {
   type: string;

@@ -1,7 +1,7 @@
 import type { Collection, Documents } from '../model/collections';
 import type { Parent } from './paths';
 
-export type Operator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
+type Operator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
 
 /** A Firestore query as data. The server, the listeners and the local copy all evaluate it. */
 export interface Query<C extends Collection = Collection> {

@@ -1,21 +1,21 @@
 import { decodeSnapshot } from '@tidelane/domain/data/codec';
 import type { Query } from '@tidelane/domain/data/query';
 import type { Collection, Documents } from '@tidelane/domain/model/collections';
-import {
-  getDocsFromServer,
-  query,
-  startAfter,
-  type DocumentSnapshot,
-  type Firestore,
-} from 'firebase/firestore';
+import { withTimeout } from 'es-toolkit';
+import type { Firestore } from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import { buildQuery } from './buildQuery';
 
 const DEFAULT_PAGE_SIZE = 500;
+const PAGE_TIMEOUT_MS = 60_000;
 
-/** Reads a query from the server in pages. Every read rejects while the device is offline. */
+/**
+ * Reads a query from the server in pages, and rejects while the device is offline. It uses the lite
+ * SDK, whose plain requests bypass the listener stream and the SDK's cache.
+ */
 export class QueryPager<C extends Collection> {
   hasNextPage = true;
-  private lastSnapshot: DocumentSnapshot | undefined;
+  private lastSnapshot: liteSdk.DocumentSnapshot | undefined;
 
   constructor(
     private readonly firestore: Firestore,
@@ -23,10 +23,12 @@ export class QueryPager<C extends Collection> {
   ) {}
 
   async fetchNextPage(pageSize = DEFAULT_PAGE_SIZE): Promise<Documents[C][]> {
-    const firstPage = buildQuery(this.firestore, { ...this.definition, limit: pageSize });
-    const { docs } = await getDocsFromServer(
-      this.lastSnapshot ? query(firstPage, startAfter(this.lastSnapshot)) : firstPage,
-    );
+    const database = liteSdk.getFirestore(this.firestore.app);
+    const firstPage = buildQuery(liteSdk, database, { ...this.definition, limit: pageSize });
+    const page = this.lastSnapshot
+      ? liteSdk.query(firstPage, liteSdk.startAfter(this.lastSnapshot))
+      : firstPage;
+    const { docs } = await withTimeout(() => liteSdk.getDocs(page), PAGE_TIMEOUT_MS);
     this.lastSnapshot = docs[docs.length - 1] ?? this.lastSnapshot;
     this.hasNextPage = docs.length === pageSize;
     return docs.map(snapshot => decodeSnapshot<C>(snapshot));

@@ -2,7 +2,8 @@ import { decodeSnapshot } from '@tidelane/domain/data/codec';
 import { getDocumentPath, type DocumentKey } from '@tidelane/domain/data/paths';
 import type { Query } from '@tidelane/domain/data/query';
 import type { Collection, Documents } from '@tidelane/domain/model/collections';
-import { doc, onSnapshot, type Firestore, type Unsubscribe } from 'firebase/firestore';
+import type { Firestore, Unsubscribe } from 'firebase/firestore';
+import * as firestoreSdk from 'firebase/firestore';
 import { getRetryDelay } from '../backoff';
 import { buildQuery } from './buildQuery';
 
@@ -27,8 +28,8 @@ export function listenToQuery<C extends Collection>(
   handleDenial?: () => void,
 ): Unsubscribe {
   return subscribeWithRetry(handleError =>
-    onSnapshot(
-      buildQuery(firestore, query),
+    firestoreSdk.onSnapshot(
+      buildQuery(firestoreSdk, firestore, query),
       LISTEN_OPTIONS,
       snapshot =>
         handleUpdate({
@@ -55,8 +56,8 @@ export function listenToDocument<C extends Collection>(
   handleUpdate: UpdateHandler<C>,
 ): Unsubscribe {
   return subscribeWithRetry(handleError =>
-    onSnapshot(
-      doc(firestore, getDocumentPath(collection, key)),
+    firestoreSdk.onSnapshot(
+      firestoreSdk.doc(firestore, getDocumentPath(collection, key)),
       LISTEN_OPTIONS,
       snapshot => {
         const documents = snapshot.exists() ? [decodeSnapshot<C>(snapshot)] : [];
