@@ -48,7 +48,8 @@ installMailbox(firebase.auth);
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');
-createRoot(rootElement).render(
+const root = createRoot(rootElement);
+root.render(
   <App
     firebase={firebase}
     device={browserDeviceServices}
@@ -56,3 +57,6 @@ createRoot(rootElement).render(
     fileStore={browserFileStore}
   />,
 );
+
+// Unmounting removes the listeners, which the emulator would otherwise keep evaluating.
+addEventListener('pagehide', () => root.unmount());

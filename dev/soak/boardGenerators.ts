@@ -76,13 +76,11 @@ export const BOARD_GENERATORS: Generators = {
   'task.bulk_update': [
     2,
     source => ({
-      edits: source
-        .pickIds(source.listBoardTasks())
-        .map(task_id => ({
-          ...source.taskReference,
-          task_id,
-          changes: { priority: source.pickItem(PRIORITIES) },
-        })),
+      edits: source.pickIds(source.listBoardTasks()).map(task_id => ({
+        ...source.taskReference,
+        task_id,
+        changes: { priority: source.pickItem(PRIORITIES) },
+      })),
     }),
   ],
   'column.create': [

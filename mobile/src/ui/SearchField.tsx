@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
+/** A list of at least this many items gets a search field. */
+export const MIN_SEARCHABLE_COUNT = 8;
+
 interface SearchFieldProps extends Partial<TextFieldProps> {
   value: string;
   onChangeText(text: string): void;

@@ -5,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { trackListenChannels } from './listenChannels';
+import { unmountApps } from './unmountApps';
 
 /** What Chromium and the Firestore SDK log for a refused request or while offline. */
 const NETWORK_FAILURE_PATTERNS = [
@@ -40,17 +40,15 @@ export const test = baseTest.extend<Fixtures>({
 
   context: async ({ context, browserErrors }, use) => {
     collectErrors(context, browserErrors);
-    const endChannels = trackListenChannels(context);
     await use(context);
-    await endChannels();
+    await unmountApps(context);
   },
 
   openDevice: async ({ browser, browserErrors }, use) => {
     const cleanups: (() => Promise<void>)[] = [];
     await use(async options => {
       const context = await browser.newContext(options);
-      const endChannels = trackListenChannels(context);
-      cleanups.push(() => endChannels().then(() => context.close()));
+      cleanups.push(() => unmountApps(context).then(() => context.close()));
       collectErrors(context, browserErrors);
       return context.newPage();
     });

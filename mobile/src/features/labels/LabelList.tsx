@@ -10,12 +10,12 @@ import { useDocuments } from '../../store/useDocuments';
 import type { ButtonAction } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
-import { SearchField } from '../../ui/SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '../../ui/SearchField';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { LabelCard } from './LabelCard';
 import { selectLabelList, selectTaskCounts } from './labelSelectors';
-import { MIN_SEARCHABLE_COUNT, searchLabels } from './searchLabels';
+import { searchLabels } from './searchLabels';
 
 interface LabelListProps {
   collection: LabelCollection;

@@ -1,9 +1,6 @@
 import type { Label } from '@tidelane/domain/model/label';
 import { normalizeText } from '@tidelane/domain/normalizeText';
 
-/** A list with fewer items than this needs no search field. */
-export const MIN_SEARCHABLE_COUNT = 9;
-
 /** Keeps the labels whose name contains `query`, ignoring case and accents. */
 export function searchLabels(labels: readonly Label[], query: string): Label[] {
   const normalizedQuery = normalizeText(query.trim());

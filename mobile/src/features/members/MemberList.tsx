@@ -9,7 +9,7 @@ import { useDocuments } from '../../store/useDocuments';
 import { useMembership } from '../../store/useWorkspace';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { SearchField } from '../../ui/SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '../../ui/SearchField';
 import { SectionCardList, type CardSection } from '../../ui/SectionCardList';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { MemberRow } from './MemberRow';
@@ -23,9 +23,6 @@ interface MemberListProps {
 }
 
 type Entry = Member | Invitation;
-
-/** A shorter list fits on a screen and needs no search field. */
-const MIN_SEARCHABLE_COUNT = 10;
 
 /** The workspace's unanswered invitations and members, and the button that leaves it. */
 export function MemberList({ invitations = [], onSelect }: MemberListProps): ReactElement {

@@ -6,10 +6,10 @@ import { selectMembers } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
 import { useUserLookup } from '../../store/useUserLookup';
 import { Avatar } from '../../ui/Avatar';
+import { MIN_SEARCHABLE_COUNT } from '../../ui/SearchField';
 import { Select, type SelectOption } from '../../ui/Select';
 import type { PlanForm } from './usePlanForm';
 
-const MIN_SEARCHABLE_MEMBER_COUNT = 8;
 const NOBODY_OPTION = { value: null, label: 'Nobody yet' };
 
 /** Picks the member who is responsible. A former member stays listed while chosen. */
@@ -28,7 +28,7 @@ export function WhoField({ control }: Pick<PlanForm, 'control'>): ReactElement {
     <Select
       label={QUESTION_LABELS.who_id}
       placeholder="Who is responsible?"
-      isSearchable={members.length >= MIN_SEARCHABLE_MEMBER_COUNT}
+      isSearchable={members.length >= MIN_SEARCHABLE_COUNT}
       options={field.value ? [NOBODY_OPTION, ...options] : options}
       value={field.value}
       onChange={field.onChange}

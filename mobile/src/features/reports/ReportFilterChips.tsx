@@ -10,9 +10,8 @@ import { useWorkspace } from '../../store/useWorkspace';
 import { Avatar } from '../../ui/Avatar';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
+import { MIN_SEARCHABLE_COUNT } from '../../ui/SearchField';
 import { Select, type SelectOption } from '../../ui/Select';
-
-const MIN_SEARCHABLE_COUNT = 8;
 
 interface ReportFilterChipsProps {
   filter: ReportFilter;
