@@ -51,6 +51,6 @@ body,
 }
 
 /* A native view that moves by a transform is composited, not painted again. */
-#root [style*='transform'] {
+#root [data-testid='lifted-item'] {
   will-change: transform;
 }

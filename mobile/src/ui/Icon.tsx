@@ -1,6 +1,6 @@
 import { iconSizes } from '@tidelane/theme';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getTextColor, type TextColor } from './getTextColor';
 import { useTheme } from './useTheme';
@@ -14,7 +14,11 @@ interface IconProps {
 }
 
 /** A decorative Lucide icon in a theme colour, hidden from screen readers. */
-export function Icon({ icon: Glyph, size = 'md', color = 'default' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 'md',
+  color = 'default',
+}: IconProps): ReactElement {
   const theme = useTheme();
   return (
     <Glyph
@@ -24,6 +28,6 @@ export function Icon({ icon: Glyph, size = 'md', color = 'default' }: IconProps)
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,5 +1,5 @@
 import { getTint, type Tone } from '@tidelane/theme';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { ColorDot } from './ColorDot';
 import { createStyles } from './createStyles';
@@ -17,7 +17,13 @@ interface PillProps {
 }
 
 /** A small read-only tag: a priority, a label, a role or a count. Place it in a row. */
-export function Pill({ label, tone = 'neutral', color, icon, style }: PillProps): ReactElement {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'neutral',
+  color,
+  icon,
+  style,
+}: PillProps): ReactElement {
   const { scheme, tones } = useTheme();
   const styles = useStyles();
   const backgroundColor = color ? getTint(color, scheme) : tones[tone].background;
@@ -31,7 +37,7 @@ export function Pill({ label, tone = 'neutral', color, icon, style }: PillProps)
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   pill: {

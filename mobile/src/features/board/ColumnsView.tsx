@@ -14,7 +14,8 @@ import { AddColumnButton } from './columns/AddColumnButton';
 import { BoardColumn } from './columns/BoardColumn';
 import { ColumnDragArea } from './columns/ColumnDragArea';
 import { ColumnFrame } from './columns/ColumnFrame';
-import { useColumnScroll } from './layout/useColumnScroll';
+import type { ColumnSpan } from './layout/columnLayout';
+import { useColumnScroll, type ColumnVisibility } from './layout/useColumnScroll';
 import { useBoard } from './useBoard';
 
 /** The project's columns, side by side. Other people's changes wait while something is lifted. */
@@ -48,6 +49,15 @@ export function ColumnsView({
     [isReadOnly, liftCard, onOpenTask, runMoveAction],
   );
 
+  /** A drop must show at once, in its own column and in any that it can reach. */
+  function getVisibility(column: Column, span: ColumnSpan): ColumnVisibility {
+    const visibility = scroll.getVisibility(span);
+    if (!cardDrag.lift) return visibility;
+    return cardDrag.lift.item.column_id === column.id || visibility === 'partial'
+      ? 'visible'
+      : visibility;
+  }
+
   return (
     <ColumnDragArea drag={columnDrag} board={board} scroll={scroll}>
       <CardDragArea drag={cardDrag} board={board} scroll={scroll}>
@@ -60,11 +70,7 @@ export function ColumnsView({
                 totalCount={board.allTasksByColumn.get(column.id)?.length ?? 0}
                 isFiltered={board.tasksByColumn !== board.allTasksByColumn}
                 isCollapsed={board.collapsedIds.includes(column.id)}
-                visibility={
-                  cardDrag.lift?.item.column_id === column.id
-                    ? 'visible'
-                    : scroll.getVisibility(span)
-                }
+                visibility={getVisibility(column, span)}
                 isReadOnly={isReadOnly}
                 renderCard={renderCard}
                 onLift={board.canManageColumns ? columnDrag.liftItem : undefined}

@@ -12,7 +12,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../store/routes';
 import { selectProjectTasks } from '../../store/selectors';
-import { useDocuments } from '../../store/useDocuments';
+import { useFocusedDocuments } from '../../store/useFocusedDocuments';
 import { useToday } from '../../store/useToday';
 import { usePermission, useWorkspace, useWorkspaceStatus } from '../../store/useWorkspace';
 import { Card } from '../../ui/Card';
@@ -36,7 +36,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: ProjectCardPro
   const { areTasksLoaded } = useWorkspaceStatus();
   const canManage = usePermission('manage_projects');
   const today = useToday();
-  const tasks = useDocuments(tables => selectProjectTasks(tables, project.id));
+  const tasks = useFocusedDocuments(tables => selectProjectTasks(tables, project.id));
   const progress = computeProgress(tasks);
   const overdueCount = tasks.filter(task => isOverdue(task, today)).length;
   const assigneeIds = uniq(tasks.filter(isOpen).flatMap(task => task.assignee_ids)).sort();

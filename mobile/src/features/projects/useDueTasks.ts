@@ -3,7 +3,7 @@ import type { Task } from '@tidelane/domain/model/task';
 import { isOpen, isOverdue } from '@tidelane/domain/tasks/progress';
 import { useMemo } from 'react';
 import { selectActiveTasks } from '../../store/selectors';
-import { useDocuments } from '../../store/useDocuments';
+import { useFocusedDocuments } from '../../store/useFocusedDocuments';
 import { useRegion } from '../../store/useRegion';
 import { useToday } from '../../store/useToday';
 
@@ -14,7 +14,7 @@ interface DueTasks {
 }
 
 export function useDueTasks(): DueTasks {
-  const tasks = useDocuments(selectActiveTasks);
+  const tasks = useFocusedDocuments(selectActiveTasks);
   const today = useToday();
   const { firstDayOfWeek } = useRegion();
   return useMemo(() => {

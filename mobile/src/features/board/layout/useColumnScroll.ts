@@ -20,8 +20,11 @@ const OVERSCAN_WIDTH = 700;
 /** The columns outside the viewport wait for the screen's transition to end. */
 const OVERSCAN_DELAY_MS = 350;
 
-/** A `near` column keeps its cards mounted outside the viewport, and a `far` one does not. */
-export type ColumnVisibility = 'visible' | 'near' | 'far';
+/**
+ * Less than half of a `partial` column is in the viewport. A `near` column keeps its cards mounted
+ * outside it, and a `far` one does not.
+ */
+export type ColumnVisibility = 'visible' | 'partial' | 'near' | 'far';
 
 export interface ColumnScroll {
   scrollRef: AnimatedRef<ScrollView>;
@@ -49,7 +52,8 @@ export function useColumnScroll(savedName: string, layout: ColumnLayout): Column
   function getVisibility({ start, size }: Span): ColumnVisibility {
     const viewportEnd = viewportStart + OFFSET_STEP + viewportWidth;
     const distance = Math.max(viewportStart - (start + size), start - viewportEnd);
-    if (distance < 0) return 'visible';
+    if (distance < 0)
+      return start + size / 2 < viewportStart + viewportWidth ? 'visible' : 'partial';
     return distance < overscanWidth ? 'near' : 'far';
   }
 
