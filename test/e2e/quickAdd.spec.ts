@@ -13,7 +13,10 @@ async function openComposer(page: Page) {
   const label = await workspace.addLabel('Design');
   await openBoard(page, workspace);
   await openCardComposer(page, 'To Do');
-  return { workspace, sam, label, field: getField(page, 'Card title') };
+  const field = getField(page, 'Card title');
+  // A click waits for the sheet to settle. Just after mounting, react-native-web resets the caret.
+  await field.click();
+  return { workspace, sam, label, field };
 }
 
 function getChips(page: Page) {
