@@ -1,5 +1,5 @@
 // Runs the command in its arguments against the emulators. It reuses those of `npm run dev`;
-// otherwise it starts empty ones and stops them afterwards.
+// otherwise it starts empty ones and stops them afterward.
 import { buildFunctions } from '../backend/build';
 import { applyEmulatorEnvironment } from './emulators/environment';
 import { areEmulatorsRunning, assertEmulatorsCanStart, startEmulators } from './emulators/launcher';

@@ -21,7 +21,7 @@ Get budget sign-off for paid ads,To Do,Urgent,Ana Lima,Client,03/04/2027,PO-1042
 Storyboard the 15-second teaser video,To Do,Medium,Zoe Park,"Design, Social",05/06/2027,
 Shortlist local creators,To Do,Someday,,Social,after the launch,
 Write launch email sequence,Waiting for the client to approve the second round,High,Ana Lima,Copy,07/06/2027,
-Kick-off workshop,Done,Low,Ana Lima,,,`;
+Kickoff workshop,Done,Low,Ana Lima,,,`;
 
 test.beforeEach(async ({ page }) => {
   await openWorkspace(page, await createTestWorkspace());

@@ -7,7 +7,7 @@ const COMMANDS_PER_ROUND = 200;
 
 /**
  * Connects each workspace's clients for one round at a time, until all commands are issued. A round
- * ends with commands still queued or in flight. Every client is online afterwards.
+ * ends with commands still queued or in flight. Every client is online afterward.
  */
 export async function runRounds(
   clients: SoakClient[],

@@ -47,7 +47,7 @@ test('hides the splash screen', async () => {
   expect(BootSplash.hide).toHaveBeenCalled();
 });
 
-test("shows an error when Google's prompt is cancelled", async () => {
+test("shows an error when Google's prompt is canceled", async () => {
   GoogleSignin.signIn.mockResolvedValueOnce({ type: 'cancelled', data: null });
   await mountApp();
 

@@ -23,10 +23,10 @@ test.describe('signed out', () => {
     await expect(getVisibleText(page, 'Create your first workspace')).toBeVisible();
   });
 
-  test('a cancelled Google prompt shows an inline error', async ({ page }) => {
+  test('a canceled Google prompt shows an inline error', async ({ page }) => {
     await getButton(page, 'Continue with Google').tap();
     await getButton(page, 'Cancel').tap();
-    await expect(page.getByRole('alert')).toHaveText('Google sign-in was cancelled.');
+    await expect(page.getByRole('alert')).toHaveText('Google sign-in was canceled.');
   });
 
   test('a wrong password shows an inline error', async ({ page }) => {

@@ -54,7 +54,7 @@ export const MAIN_DEMO_PROJECT: DemoProject = {
     ['In Progress', 'Product photo retouching', 'medium', ['tomo', 'jo'], ['Design'], [0, 2]],
     ['Review', 'Menu board copy', 'medium', ['rui'], ['Copy'], [3]],
     ['Review', 'Loyalty card artwork', 'low', ['jo'], ['Design', 'Client'], [-1, 4]],
-    ['Done', 'Kick-off workshop', 'medium', ['ana'], ['Client'], [-12], 'Sales'],
+    ['Done', 'Kickoff workshop', 'medium', ['ana'], ['Client'], [-12], 'Sales'],
     ['Done', 'Audience research', 'high', ['jo'], [], [-11, -8], 'Marketing'],
     ['Done', 'Campaign moodboard', 'medium', ['tomo'], ['Design'], [-6]],
     ['Done', 'Book the photographer', 'low', ['rui'], [], [-5], 'Operations'],

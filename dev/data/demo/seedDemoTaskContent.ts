@@ -14,7 +14,7 @@ const SUBTASKS_BY_TASK_TITLE: Record<string, TestSubtask[]> = {
     { title: 'Launch-day email', items: { 'Subject lines': true, Proofread: false } },
     { title: 'Last-call email' },
     { title: 'Audience list', done: true },
-    { title: 'Sender set-up', done: true },
+    { title: 'Sender setup', done: true },
   ],
   'Landing page hero and pricing': [
     { title: 'Hero layout', done: true },

@@ -9,7 +9,7 @@ test('resolves to the ID token of the chosen account', async () => {
   await expect(googleSignIn.requestIdToken()).resolves.toBe('token');
 });
 
-test('resolves to null when the prompt is cancelled', async () => {
+test('resolves to null when the prompt is canceled', async () => {
   GoogleSignin.signIn.mockResolvedValueOnce({ type: 'cancelled', data: null });
 
   await expect(googleSignIn.requestIdToken()).resolves.toBeNull();

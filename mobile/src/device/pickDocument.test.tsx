@@ -32,7 +32,7 @@ test('measures a file whose provider omits the size', async () => {
   await expect(pickDocument()).resolves.toHaveProperty('sizeBytes', 5);
 });
 
-test('resolves to null when the picker is cancelled', async () => {
+test('resolves to null when the picker is canceled', async () => {
   pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
 
   await expect(pickDocument()).resolves.toBeNull();

@@ -46,7 +46,7 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   danger: 'onDanger',
 };
 
-/** A labelled action, with a small spring and a haptic on press. */
+/** A labeled action, with a small spring and a haptic on press. */
 export function Button({
   label,
   onPress,

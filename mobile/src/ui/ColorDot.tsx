@@ -6,7 +6,7 @@ interface ColorDotProps {
   size?: number;
 }
 
-/** A decorative dot in the colour of a project, label or category. */
+/** A decorative dot in the color of a project, label or category. */
 export function ColorDot({ color, size = 8 }: ColorDotProps): ReactElement {
   return (
     <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />

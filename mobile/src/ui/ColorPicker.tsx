@@ -8,13 +8,13 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ColorPickerProps {
-  /** A `#RRGGBB` colour. */
+  /** A `#RRGGBB` color. */
   value: string;
   onChange(hex: string): void;
   label?: string;
 }
 
-/** Picks one of the palette's colours. Each swatch is a radio named after its colour. */
+/** Picks one of the palette's colors. Each swatch is a radio named after its color. */
 export function ColorPicker({ value, onChange, label = 'Color' }: ColorPickerProps): ReactElement {
   const styles = useStyles();
   return (

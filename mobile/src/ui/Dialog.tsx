@@ -6,7 +6,7 @@ interface DialogProps extends DialogPanelProps {
   visible: boolean;
 }
 
-/** A centred modal dialog. For a yes-or-no question, call `confirmAction` instead. */
+/** A centered modal dialog. For a yes-or-no question, call `confirmAction` instead. */
 export function Dialog({ visible, ...panelProps }: DialogProps): ReactElement | null {
   if (!visible) return null;
   return (

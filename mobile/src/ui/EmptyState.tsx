@@ -17,7 +17,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Explains why a screen or a section has no content, centred in the available space. */
+/** Explains why a screen or a section has no content, centered in the available space. */
 export function EmptyState({
   icon,
   title,

@@ -13,7 +13,7 @@ interface IconProps {
   color?: TextColor;
 }
 
-/** A decorative Lucide icon in a theme colour, hidden from screen readers. */
+/** A decorative Lucide icon in a theme color, hidden from screen readers. */
 export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'md',

@@ -7,7 +7,7 @@ import { useTheme } from './useTheme';
 interface IconTileProps {
   icon: IconComponent;
   tone?: Tone;
-  /** A `#RRGGBB` colour, such as a project's. Takes precedence over `tone`. */
+  /** A `#RRGGBB` color, such as a project's. Takes precedence over `tone`. */
   color?: string;
   size?: 'small' | 'regular' | 'large';
 }

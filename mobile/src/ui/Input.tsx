@@ -16,7 +16,7 @@ export function Input({ variant = 'body', style, ...inputProps }: InputProps): R
   const { colors, scheme, typography } = useTheme();
   const styles = useStyles();
   const BaseInput = useContext(IsInSheetContext) ? SheetInput : TextInput;
-  // The variant's line height is left out: on iOS it shifts a single line off centre.
+  // The variant's line height is left out: on iOS it shifts a single line off center.
   const { fontFamily, fontSize } = typography[variant];
   return (
     <BaseInput

@@ -10,7 +10,7 @@ import { useTheme } from './useTheme';
 interface PillProps {
   label: string | number;
   tone?: Tone;
-  /** A `#RRGGBB` colour, shown as a dot on its tint. Takes precedence over `tone`. */
+  /** A `#RRGGBB` color, shown as a dot on its tint. Takes precedence over `tone`. */
   color?: string;
   icon?: IconComponent;
   style?: StyleProp<ViewStyle>;

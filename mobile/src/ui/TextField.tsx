@@ -21,7 +21,7 @@ export interface TextFieldProps extends Omit<InputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A labelled text input with its error. With `secureTextEntry` it has a reveal button. */
+/** A labeled text input with its error. With `secureTextEntry` it has a reveal button. */
 export function TextField({
   label,
   isLabelHidden = false,

@@ -2,7 +2,7 @@ import type { Theme, Tone } from '@tidelane/theme';
 
 export type TextColor = 'default' | 'muted' | 'onBrand' | 'onDanger' | Tone;
 
-/** Resolves the colour meaning of a text or an icon. */
+/** Resolves the color meaning of a text or an icon. */
 export function getTextColor(theme: Theme, color: TextColor): string {
   switch (color) {
     case 'default':

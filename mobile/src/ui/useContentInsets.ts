@@ -22,7 +22,7 @@ const MAX_WIDTHS: Record<ContentWidth, number> = {
 export const ContentWidthContext = createContext(0);
 
 /**
- * Returns the `contentContainerStyle` of a scroll view or a FlashList: centred on a tablet, and
+ * Returns the `contentContainerStyle` of a scroll view or a FlashList: centered on a tablet, and
  * clear of the home indicator and the tab bar. Call it in a component rendered inside `Screen`.
  */
 export function useContentInsets(width: ContentWidth = 'regular'): ContentInsets {

@@ -51,7 +51,7 @@ describe.each(Object.values(themes))('$scheme theme contrast', ({ scheme, colors
     expect(getContrast(tone.text, tone.background)).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
-  test('text on the tint of any colour', () => {
+  test('text on the tint of any color', () => {
     const hexColor = fc.nat(0xffffff).map(value => `#${value.toString(16).padStart(6, '0')}`);
     fc.assert(
       fc.property(hexColor, hex => {

@@ -1,6 +1,6 @@
 import { colorsByScheme, type ColorScheme } from './colors';
 
-/** The colours offered for projects, labels and categories. */
+/** The colors offered for projects, labels and categories. */
 export const palette = [
   { name: 'Teal', hex: '#04B6B1' },
   { name: 'Blue', hex: '#0EA5E9' },
@@ -21,7 +21,7 @@ function parseChannel(hex: string, offset: number): number {
   return parseInt(hex.slice(offset, offset + 2), 16);
 }
 
-/** Blends two `#RRGGBB` colours. `weight` is the share of `foreground`, from 0 to 1. */
+/** Blends two `#RRGGBB` colors. `weight` is the share of `foreground`, from 0 to 1. */
 export function mixColors(foreground: string, background: string, weight: number): string {
   const channels = RGB_CHANNEL_OFFSETS.map(offset => {
     const value =

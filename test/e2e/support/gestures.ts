@@ -4,7 +4,7 @@ import { createPointerDriver, type Point, type PointerType } from './pointerDriv
 const LONG_PRESS_MS = 600;
 const MOVE_STEP_COUNT = 12;
 
-/** A viewport coordinate, or a locator that stands for its element's centre. */
+/** A viewport coordinate, or a locator that stands for its element's center. */
 type GestureTarget = Point | Locator;
 
 interface PressOptions {

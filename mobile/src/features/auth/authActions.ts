@@ -11,7 +11,7 @@ import {
   type User,
 } from 'firebase/auth';
 import type { GoogleSignIn } from '../../services/DeviceServices';
-import { GoogleSignInCancelledError } from './authErrors';
+import { GoogleSignInCanceledError } from './authErrors';
 import type { SignUpValues } from './authSchemas';
 
 /** Firebase signs a new user in before `updateProfile` has stored the name that they typed. */
@@ -39,7 +39,7 @@ export async function requestGoogleCredential(
   googleSignIn: GoogleSignIn,
 ): Promise<OAuthCredential> {
   const idToken = await googleSignIn.requestIdToken();
-  if (idToken === null) throw new GoogleSignInCancelledError();
+  if (idToken === null) throw new GoogleSignInCanceledError();
   return GoogleAuthProvider.credential(idToken);
 }
 

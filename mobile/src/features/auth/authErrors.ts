@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 
 /** The user dismissed Google's account prompt. */
-export class GoogleSignInCancelledError extends Error {}
+export class GoogleSignInCanceledError extends Error {}
 
 const WRONG_CREDENTIALS_MESSAGE = 'The email or password is wrong.';
 
@@ -19,7 +19,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 };
 
 export function getAuthErrorMessage(error: unknown): string {
-  if (error instanceof GoogleSignInCancelledError) return 'Google sign-in was cancelled.';
+  if (error instanceof GoogleSignInCanceledError) return 'Google sign-in was canceled.';
   const message = error instanceof FirebaseError ? MESSAGES_BY_CODE[error.code] : undefined;
   return message ?? 'That did not work. Check your connection and try again.';
 }

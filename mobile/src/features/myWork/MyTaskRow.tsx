@@ -8,7 +8,7 @@ import { useBulkActions } from '../selection/useBulkActions';
 import { TaskRow } from '../team/TaskRow';
 import { TaskTimerButton } from '../time/TaskTimerButton';
 
-/** Shows the tick before the row leaves, and keeps a double tap from completing the next row. */
+/** Shows the check mark before the row leaves, and keeps a double tap from completing the next row. */
 const COMPLETION_DELAY_MS = 350;
 
 interface MyTaskRowProps {

@@ -17,7 +17,7 @@ export interface DialogPanelProps {
   children?: ReactNode;
 }
 
-/** A dialog's card, centred in the space between the status bar and the keyboard. */
+/** A dialog's card, centered in the space between the status bar and the keyboard. */
 export function DialogPanel({
   title,
   message,

@@ -9,7 +9,7 @@ export const JOB_PAGE_SIZE = 400;
 /** A task or a plan holds up to 80 kB, and a commit's 10 MiB limit counts deleted documents too. */
 export const LARGE_DOCUMENT_PAGE_SIZE = 100;
 
-/** Commits a job with the current transaction. The server runs it to completion afterwards. */
+/** Commits a job with the current transaction. The server runs it to completion afterward. */
 export function enqueueJob<Params>(
   context: WriteContext,
   job: JobDefinition<Params>,

@@ -15,7 +15,7 @@ export function getWriteName(write: Write): string {
   return `${write.collection}/${write.key.id}`;
 }
 
-/** Returns `document` after `write`, or undefined when it does not exist afterwards. */
+/** Returns `document` after `write`, or undefined when it does not exist afterward. */
 export function applyWrite<Document>(
   document: Document | undefined,
   write: Write,

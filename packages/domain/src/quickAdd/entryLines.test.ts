@@ -6,7 +6,7 @@ test('drops blank lines and list markers', () => {
 });
 
 test('keeps the marker of a single line', () => {
-  expect(splitEntryLines('1. Kick-off')).toEqual(['1. Kick-off']);
+  expect(splitEntryLines('1. Kickoff')).toEqual(['1. Kickoff']);
 });
 
 test('accepts 100 lines and refuses 101', () => {
