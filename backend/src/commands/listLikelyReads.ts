@@ -16,14 +16,14 @@ export function listLikelyReads(command: ParsedCommand, userId: string): string[
   if (!project_id) return paths;
 
   const neighborIds = command.type === 'task.move' ? [payload.previous_id, payload.next_id] : [];
+  // A query, not a path, checks the id of a new task.
+  const taskIds = command.type === 'task.create' ? [] : [payload.task_id, ...neighborIds];
   return [
     ...paths,
     getDocumentPath('projects', { workspace_id, id: project_id }),
     ...compact([payload.column_id]).map(id =>
       getDocumentPath('columns', { workspace_id, project_id, id }),
     ),
-    ...compact([payload.task_id, ...neighborIds]).map(id =>
-      getDocumentPath('tasks', { workspace_id, project_id, id }),
-    ),
+    ...compact(taskIds).map(id => getDocumentPath('tasks', { workspace_id, project_id, id })),
   ];
 }

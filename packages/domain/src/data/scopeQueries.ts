@@ -23,6 +23,16 @@ export function queryByWorkspace<C extends Collection>(
   return { collection, parent, where: [['workspace_id', '==', workspaceId]] };
 }
 
+/** Selects the document `id` of `collection`, in whichever project of the workspace it is. */
+export function queryById<C extends Collection>(
+  collection: C,
+  workspaceId: string,
+  id: string,
+): Query<C> {
+  const query = queryByWorkspace(collection, workspaceId);
+  return { ...query, where: [...query.where, ['id', '==', id]] };
+}
+
 export function queryByProject<C extends Collection>(collection: C, scope: ProjectScope): Query<C> {
   const parent = { workspace_id: scope.workspace_id, project_id: scope.project_id };
   return { collection, parent, where: [] };
