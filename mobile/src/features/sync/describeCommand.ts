@@ -7,11 +7,11 @@ interface CommandDescription {
   taskId: string | undefined;
 }
 
-export function describeCommand({ type, payload }: Command): CommandDescription {
+export function describeCommand({ type, payload, issued_at }: Command): CommandDescription {
   const definition = findCommandDefinition(type);
   return {
     summary: definition?.summary ?? 'Change',
-    typedText: definition?.getTypedText?.(payload) || undefined,
+    typedText: definition?.getTypedText?.(payload, issued_at) || undefined,
     taskId: (payload as { task_id?: string }).task_id,
   };
 }

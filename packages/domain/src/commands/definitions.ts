@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Instant } from '../model/base';
 import type { Permission } from '../permissions';
 import type { CommandContext, WriteContext } from './context';
 
@@ -10,8 +11,8 @@ export interface CommandDefinition<Schema extends z.ZodType = z.ZodType, Result 
   summary: string;
   /** Skips the server reactions, so the command records no activity and notifies nobody. */
   isSilent?: boolean;
-  /** Returns the text that the user typed, which is kept when the command is refused. */
-  getTypedText?(payload: z.output<Schema>): string | undefined;
+  /** Returns what the user entered, which is kept when the command is refused. */
+  getTypedText?(payload: z.output<Schema>, issuedAt: Instant): string | undefined;
   /**
    * Applies the command or throws a `Refusal`. It runs on the phone and, possibly several times, on
    * the server, so it must be deterministic and touch nothing but `context.transaction`.

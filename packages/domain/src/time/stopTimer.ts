@@ -1,6 +1,7 @@
 import type { Transaction } from '../data/Transaction';
 import type { Instant } from '../model/base';
 import type { TimeEntry, TimerState } from '../model/timeEntry';
+import { isEntryReadOnly } from './archivedTime';
 import { createInterval } from './entryRules';
 import { updateEntry } from './entryWrites';
 import { recordTimerEnd } from './timerState';
@@ -10,14 +11,19 @@ export function getElapsedSeconds(from: Instant, to: Instant): number {
   return Math.max(0, Math.floor((to - from) / 1000));
 }
 
-/** Ends the timer entry `entry` at `stoppedAt`. Of two stops, the earlier one wins. */
+/** Whether a stop at `stoppedAt` changes `entry`. Of two stops, the earlier one wins. */
+export function isStopEffective(entry: TimeEntry, stoppedAt: Instant): boolean {
+  const hasEndedEarlier = entry.ended_at !== null && entry.ended_at <= stoppedAt;
+  return !hasEndedEarlier && entry.source === 'timer' && !entry.is_corrected;
+}
+
+/** Ends the timer entry `entry` at `stoppedAt`, if that stop is effective and permitted. */
 export function stopEntry(
   transaction: Transaction,
   entry: TimeEntry,
   stoppedAt: Instant,
 ): TimeEntry {
-  const hasEndedEarlier = entry.ended_at !== null && entry.ended_at <= stoppedAt;
-  if (hasEndedEarlier || entry.source === 'manual' || entry.is_corrected) return entry;
+  if (!isStopEffective(entry, stoppedAt) || isEntryReadOnly(transaction, entry)) return entry;
   const durationSec = getElapsedSeconds(entry.started_at, stoppedAt);
   recordTimerEnd(transaction, entry, stoppedAt);
   return updateEntry(transaction, entry, createInterval(entry.started_at, durationSec));

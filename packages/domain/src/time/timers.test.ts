@@ -2,10 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { MemoryWorkspace } from '../../../../dev/data/MemoryWorkspace';
+import { COMMANDS } from '../commands/registry';
 
 const HOUR_SEC = 3600;
 
 const parseTime = time => Date.parse(`2027-03-10T${time}Z`);
+
+function createManualFields(task) {
+  const fields = { day: '2027-03-10', duration_sec: HOUR_SEC, note: '', billable: true };
+  return { ...task, ...fields, entry_id: randomUUID() };
+}
 
 function createFixture(workspace = new MemoryWorkspace(parseTime('05:00'))) {
   const project_id = workspace.addProject();
@@ -146,40 +152,96 @@ test('a timer started offline keeps its time up to the deletion of its task', ()
   expect(getDuration(id)).toBe(HOUR_SEC);
 });
 
-test('a timer tracked offline before its project was archived is kept', () => {
-  const { project_id, taskA, executeAt, startTimer, stopTimer, getDuration } = createFixture();
-  executeAt('13:00', 'project.set_archived', { project_id, archived: true }, { userId: 'ana' });
+test('a manual entry logged offline before the deletion of its task is kept', () => {
+  const { taskA, executeAt, getDuration } = createFixture();
+  const entry = createManualFields(taskA);
+  executeAt('10:00', 'task.delete', taskA);
 
-  const id = startTimer('14:00', taskA, { tappedAt: '09:00' });
-  stopTimer('14:00', id, { tappedAt: '12:00' });
+  executeAt('11:00', 'time_entry.create', entry, { tappedAt: '09:00' });
 
-  expect(getDuration(id)).toBe(3 * HOUR_SEC);
+  expect(getDuration(entry.entry_id)).toBe(HOUR_SEC);
 });
 
-test('a start after the archiving of its project is refused', () => {
-  const { project_id, taskA, executeAt, startTimer } = createFixture();
-  executeAt('10:00', 'project.set_archived', { project_id, archived: true }, { userId: 'ana' });
+describe('in a project that was archived at 13:00', () => {
+  let fixture;
 
-  expect(() => startTimer('11:00', taskA)).toThrow('This project is archived');
+  beforeEach(() => {
+    fixture = createFixture();
+  });
+
+  function archiveProject() {
+    const payload = { project_id: fixture.project_id, archived: true };
+    fixture.executeAt('13:00', 'project.set_archived', payload, { userId: 'ana' });
+  }
+
+  test.each(['09:00', '14:00'])('a start dated %s is refused', tappedAt => {
+    archiveProject();
+
+    expect(() => fixture.startTimer('14:00', fixture.taskA, { tappedAt })).toThrow(
+      'This project is archived',
+    );
+  });
+
+  test('a manual entry dated 09:00 is refused', () => {
+    const entry = createManualFields(fixture.taskA);
+    archiveProject();
+
+    expect(() =>
+      fixture.executeAt('14:00', 'time_entry.create', entry, { tappedAt: '09:00' }),
+    ).toThrow('This project is archived');
+  });
+
+  test('the stop of a refused start is refused too', () => {
+    archiveProject();
+
+    expect(() => fixture.stopTimer('14:00', randomUUID(), { tappedAt: '12:00' })).toThrow(
+      'This project is archived',
+    );
+  });
+
+  test.each([
+    ['12:00', 3],
+    ['14:00', 4],
+  ])(
+    'a timer that ran from 09:00 and gets a stop dated %s has %d hours',
+    (tappedAt, expectedHours) => {
+      const id = fixture.startTimer('09:00', fixture.taskA);
+      archiveProject();
+
+      fixture.stopTimer('14:00', id, { tappedAt });
+
+      expect(fixture.getDuration(id)).toBe(expectedHours * HOUR_SEC);
+    },
+  );
+
+  test('a stop that would shorten a timer that had ended is refused', () => {
+    const id = fixture.startTimer('09:00', fixture.taskA);
+    fixture.stopTimer('12:00', id);
+    archiveProject();
+
+    expect(() => fixture.stopTimer('14:00', id, { tappedAt: '10:00' })).toThrow(
+      'This project is archived',
+    );
+  });
+
+  test('a delayed start in another project does not shorten a timer that had ended', () => {
+    const { workspace, taskA, startTimer, stopTimer, getDuration } = fixture;
+    const otherTask = workspace.addTask(workspace.addProject());
+    const id = startTimer('09:00', taskA);
+    stopTimer('12:00', id);
+    archiveProject();
+
+    startTimer('14:00', otherTask, { tappedAt: '10:00' });
+
+    expect(getDuration(id)).toBe(3 * HOUR_SEC);
+  });
 });
 
 test.each([
-  ['task.delete', ({ taskA }) => taskA],
-  ['project.set_archived', ({ project_id }) => ({ project_id, archived: true })],
-])('a manual entry logged offline before %s is kept', (type, createPayload) => {
-  const fixture = createFixture();
-  const entry_id = randomUUID();
-  const fields = { entry_id, day: '2027-03-10', duration_sec: HOUR_SEC, note: '', billable: true };
-  fixture.executeAt('10:00', type, createPayload(fixture), { userId: 'ana' });
-
-  fixture.executeAt(
-    '11:00',
-    'time_entry.create',
-    { ...fixture.taskA, ...fields },
-    { tappedAt: '09:00' },
-  );
-
-  expect(fixture.getDuration(entry_id)).toBe(HOUR_SEC);
+  ['timer.start', 'Started at 09:05 on 2027-03-10'],
+  ['timer.stop', 'Stopped at 09:05 on 2027-03-10'],
+])('an unsent %s shows the local time of its tap', (type, expectedText) => {
+  expect(COMMANDS[type].getTypedText({}, Date.parse('2027-03-10T09:05'))).toBe(expectedText);
 });
 
 test('a start after the deletion of its task is refused', () => {
