@@ -188,6 +188,21 @@ describe('commented', () => {
   });
 });
 
+test('deleting a task deletes its notifications', async () => {
+  const reference = getTaskReference(await addTask([jo]));
+  await ana.execute(workspace.id, 'comment.create', {
+    ...reference,
+    comment_id: randomUUID(),
+    body: 'The rate is 90',
+  });
+  expect(await fetchNotifications(jo)).toHaveLength(1);
+
+  await ana.execute(workspace.id, 'task.delete', reference);
+
+  await pollUntil(async () => (await workspace.fetchAll('jobs')).length === 0);
+  expect(await fetchNotifications(jo)).toEqual([]);
+});
+
 describe('invited', () => {
   async function sendInvitation({ email }: TestAccount) {
     await ana.execute(workspace.id, 'invitation.send', { emails: [email], role: 'member' });

@@ -1,3 +1,4 @@
+import { applyJobStep } from '@tidelane/domain/commands/applyJobStep';
 import { randomUUID } from 'node:crypto';
 import { applyCommand } from '@tidelane/domain/commands/applyCommand';
 import type { WriteContext } from '@tidelane/domain/commands/context';
@@ -22,7 +23,7 @@ export function getMemoryEmail(userId: string): string {
   return `${userId}@tidelane.test`;
 }
 
-/** Runs commands as the server does, in memory and on a settable clock. It runs no jobs. */
+/** Runs commands as the server does, in memory and on a settable clock. */
 export class MemoryWorkspace {
   readonly id = randomUUID();
 
@@ -50,6 +51,18 @@ export class MemoryWorkspace {
     const account = { id: userId, email: getMemoryEmail(userId), isEmailVerified: true };
     const environment = { reader: this.reader, account, now: this.now, isServer: true };
     this.commitTransaction(applyCommand(parseCommand(command), environment).transaction);
+  }
+
+  /** Runs every job to completion. Until this call, jobs stay queued. */
+  finishJobs(): void {
+    for (const job of this.getTable('jobs').values()) {
+      let hasMoreSteps = true;
+      while (hasMoreSteps) {
+        const transaction = new Transaction(this.reader, this.now);
+        hasMoreSteps = applyJobStep(transaction, job.id, this.now);
+        this.commitTransaction(transaction);
+      }
+    }
   }
 
   addMember(userId: string, role: Role): void {

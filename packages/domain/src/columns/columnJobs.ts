@@ -1,11 +1,11 @@
 import type { WriteContext } from '../commands/context';
 import type { JobDefinition } from '../commands/definitions';
-import { enqueueJob, JOB_PAGE_SIZE } from '../commands/jobs';
+import { JOB_PAGE_SIZE } from '../commands/jobs';
 import type { Column } from '../model/column';
 import { getCompletion } from '../tasks/completion';
 import { queryLastColumnTask } from '../tasks/taskQueries';
 import { queryCompletedTaskPage, queryOpenTaskPage, queryTopTaskPage } from './columnQueries';
-import { getColumnReference, type ColumnReference } from './requireColumn';
+import type { ColumnReference } from './requireColumn';
 
 type ColumnJob = JobDefinition<ColumnReference>;
 
@@ -14,12 +14,6 @@ export const syncCompletionJob = defineColumnJob('column.sync_completion', syncC
 
 /** Appends a deleted column's tasks to its merge target, in order. */
 export const mergeColumnJob = defineColumnJob('column.merge', mergeTaskPage);
-
-/** Runs the first step within the command, so that an ordinary column needs no job. */
-export function startColumnJob(context: WriteContext, job: ColumnJob, column: Column): void {
-  const nextParams = job.runStep(context, getColumnReference(column));
-  if (nextParams) enqueueJob(context, job, nextParams);
-}
 
 /** `processPage` returns whether tasks may remain. */
 function defineColumnJob(

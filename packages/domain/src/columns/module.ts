@@ -1,6 +1,7 @@
 import type { WriteContext } from '../commands/context';
 import { defineCommand, type FeatureModule } from '../commands/definitions';
 import { requireUnusedId, requireWithinLimit } from '../commands/guards';
+import { startJob } from '../commands/jobs';
 import { Refusal } from '../commands/Refusal';
 import { LIMITS } from '../limits';
 import type { Column } from '../model/column';
@@ -14,7 +15,7 @@ import {
 import { requireActiveProject } from '../projects/requireProject';
 import { idSchema } from '../schemas';
 import { columnFieldsSchema } from './columnFields';
-import { mergeColumnJob, startColumnJob, syncCompletionJob } from './columnJobs';
+import { mergeColumnJob, syncCompletionJob } from './columnJobs';
 import { queryColumns } from './columnQueries';
 import { columnReferenceSchema, requireColumn } from './requireColumn';
 
@@ -57,7 +58,9 @@ const updateColumn = defineCommand({
   apply(context, { project_id, column_id, ...fields }): void {
     const column = requireColumn(context, { project_id, column_id });
     const updated = context.transaction.update('columns', column, fields);
-    if (updated.is_done !== column.is_done) startColumnJob(context, syncCompletionJob, updated);
+    if (updated.is_done !== column.is_done) {
+      startJob(context, syncCompletionJob, { project_id, column_id });
+    }
   },
 });
 
@@ -83,7 +86,7 @@ const deleteColumn = defineCommand({
     if (target.id === column.id)
       throw new Refusal('invalid', 'Choose another column for its cards');
     context.transaction.update('columns', column, { merge_target_id: target.id });
-    startColumnJob(context, mergeColumnJob, column);
+    startJob(context, mergeColumnJob, { project_id, column_id });
   },
 });
 

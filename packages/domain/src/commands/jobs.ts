@@ -25,6 +25,16 @@ export function enqueueJob<Params>(
   });
 }
 
+/** Runs the first step in the current transaction, so that a small change needs no job. */
+export function startJob<Params>(
+  context: WriteContext,
+  job: JobDefinition<Params>,
+  params: Params,
+): void {
+  const nextParams = job.runStep(context, params);
+  if (nextParams !== null) enqueueJob(context, job, nextParams);
+}
+
 /** Deletes up to one page of the documents that `queries` select. Returns whether any may remain. */
 export function deletePage({ transaction }: WriteContext, queries: Query[]): boolean {
   let remainingCount = LARGE_DOCUMENT_PAGE_SIZE;

@@ -15,14 +15,18 @@ export interface Query<C extends Collection = Collection> {
 
 type Comparable = string | number;
 
+/** `field` is a name, or a path such as `payload.workspace_id`. */
 function getField(document: object, field: string): unknown {
-  return (document as Record<string, unknown>)[field];
+  const values = document as Record<string, unknown>;
+  const dotIndex = field.indexOf('.');
+  if (dotIndex < 0) return values[field];
+  return getField(values[field.slice(0, dotIndex)] ?? {}, field.slice(dotIndex + 1));
 }
 
 function matchesFilter(actual: unknown, operator: Operator, expected: unknown): boolean {
   if (operator === '==') return actual === expected;
   if (operator === 'in') return (expected as unknown[]).includes(actual);
-  if (operator === 'array-contains') return (actual as unknown[]).includes(expected);
+  if (operator === 'array-contains') return Array.isArray(actual) && actual.includes(expected);
   // A Firestore range filter matches only values of the operand's type.
   if (typeof actual !== typeof expected) return false;
   const order = compareValues(actual, expected);

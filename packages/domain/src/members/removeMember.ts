@@ -1,6 +1,7 @@
 import type { WriteContext } from '../commands/context';
-import { enqueueJob } from '../commands/jobs';
+import { enqueueJob, startJob } from '../commands/jobs';
 import type { Member } from '../model/member';
+import { purgeMemberNotificationsJob } from '../notifications/purgeNotifications';
 import { requireWorkspace } from '../workspaces/requireWorkspace';
 import { addFormerMember } from './formerMembers';
 import { releaseAdminRole } from './releaseAdminRole';
@@ -13,4 +14,5 @@ export function removeMember(outerContext: WriteContext, member: Member): void {
   addFormerMember(context, requireWorkspace(context), member);
   context.transaction.delete('members', member);
   enqueueJob(context, unassignMemberJob, { user_id: member.id });
+  startJob(context, purgeMemberNotificationsJob, { user_id: member.id, removed_at: context.now });
 }

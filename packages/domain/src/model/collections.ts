@@ -86,3 +86,12 @@ export const WORKSPACE_COLLECTIONS = [
   ...PROJECT_COLLECTIONS,
   ...COLLECTIONS.filter(collection => COLLECTION_PARENTS[collection] === 'workspace'),
 ];
+
+/** What users add to a task, and what is deleted with it. Logged time outlives its task. */
+export const TASK_CONTENT_COLLECTIONS = [
+  'subtasks',
+  'checklist_items',
+  'comments',
+  'attachments',
+  'plans',
+] as const;

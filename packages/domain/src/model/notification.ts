@@ -15,6 +15,8 @@ export interface NotificationPayload {
   task_count: number;
   /** The title of the first task. */
   task_title?: string;
+  /** The ids of that task and its project. Deleting either removes the title. */
+  title_source_ids?: string[];
   /** For `moved`. Null when the tasks went to several columns. */
   column_name?: string | null;
   /** For `commented`. `body` is an excerpt. */

@@ -1,6 +1,7 @@
 import type { Query } from '../data/query';
 import { queryByUser } from '../data/scopeQueries';
 import type { DayRange } from '../days';
+import type { Instant } from '../model/base';
 
 /** Selects a user's newest `limit` notifications, newest first. */
 export function queryLatestNotifications(userId: string, limit: number): Query<'notifications'> {
@@ -19,6 +20,65 @@ export function queryUnreadNotifications(userId: string): Query<'notifications'>
 /** Selects the notifications of all users about one comment. */
 export function queryCommentNotifications(commentId: string): Query<'notifications'> {
   return { collection: 'notifications', parent: null, where: [['comment_id', '==', commentId]] };
+}
+
+/** Selects the notifications of all users about a workspace. */
+export function queryWorkspaceNotifications(workspaceId: string): Query<'notifications'> {
+  return {
+    collection: 'notifications',
+    parent: null,
+    where: [['payload.workspace_id', '==', workspaceId]],
+  };
+}
+
+function filterNotifications(workspaceId: string, where: Query['where']): Query<'notifications'> {
+  const query = queryWorkspaceNotifications(workspaceId);
+  return { ...query, where: [...query.where, ...where] };
+}
+
+export function queryProjectNotifications(
+  workspaceId: string,
+  projectId: string,
+): Query<'notifications'> {
+  return filterNotifications(workspaceId, [['payload.project.id', '==', projectId]]);
+}
+
+export function queryTaskNotifications(
+  workspaceId: string,
+  taskId: string,
+): Query<'notifications'> {
+  return filterNotifications(workspaceId, [['task_id', '==', taskId]]);
+}
+
+/** `sourceId` is the id of a task or of a project. */
+export function queryNotificationsByTitleSource(
+  workspaceId: string,
+  sourceId: string,
+): Query<'notifications'> {
+  return filterNotifications(workspaceId, [
+    ['payload.title_source_ids', 'array-contains', sourceId],
+  ]);
+}
+
+/** Selects the notifications about several tasks that show `title`. */
+export function queryNotificationsByTitle(
+  workspaceId: string,
+  title: string,
+): Query<'notifications'> {
+  return filterNotifications(workspaceId, [
+    ['task_id', '==', null],
+    ['payload.task_title', '==', title],
+  ]);
+}
+
+/** Selects the notifications about a workspace that a user received at or before `until`. */
+export function queryMemberNotifications(
+  workspaceId: string,
+  userId: string,
+  until: Instant,
+): Query<'notifications'> {
+  const query = filterNotifications(workspaceId, [['created_at', '<=', until]]);
+  return { ...query, parent: { user_id: userId } };
 }
 
 /** Selects the open, unarchived tasks of all workspaces whose deadline is in `range`. */

@@ -71,6 +71,7 @@ function buildNotification(
       user_names: getMemberNames(transaction, workspaceId, namedUserIds),
       task_count: tasks.length,
       task_title: firstTask.title,
+      title_source_ids: [firstTask.id, firstTask.project_id],
     },
   };
 }

@@ -5,6 +5,7 @@ import { deletePage, enqueueJob } from '../commands/jobs';
 import { copyProject, copyProjectJob } from '../copying/copyProject';
 import { queryByProject, type ProjectScope } from '../data/scopeQueries';
 import { PROJECT_COLLECTIONS } from '../model/collections';
+import { purgeProjectNotifications } from '../notifications/purgeNotifications';
 import { idSchema } from '../schemas';
 import { matchClientName } from './clients';
 import { DEFAULT_COLUMNS, insertProject, projectFieldsSchema } from './insertProject';
@@ -53,7 +54,9 @@ const purgeProjectJob: JobDefinition<ProjectScope> = {
   type: 'project.purge',
   runStep(context, scope) {
     const queries = PROJECT_COLLECTIONS.map(collection => queryByProject(collection, scope));
-    return deletePage(context, queries) ? scope : null;
+    const hasMoreSteps =
+      purgeProjectNotifications(context, scope.project_id) || deletePage(context, queries);
+    return hasMoreSteps ? scope : null;
   },
 };
 

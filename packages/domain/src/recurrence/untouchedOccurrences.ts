@@ -2,19 +2,11 @@ import { compact } from 'es-toolkit';
 import type { WriteContext } from '../commands/context';
 import { copyTaskContentJob } from '../copying/copySourceContent';
 import type { DocumentKey } from '../data/paths';
+import { TASK_CONTENT_COLLECTIONS } from '../model/collections';
 import type { Task } from '../model/task';
 import { deleteTask } from '../taskEdits/deleteTask';
 import { isOpen } from '../tasks/progress';
 import { getTaskKey } from '../tasks/taskScope';
-
-const CONTENT_COLLECTIONS = [
-  'subtasks',
-  'checklist_items',
-  'comments',
-  'attachments',
-  'plans',
-  'time_entries',
-] as const;
 
 /** A reaction that clears `is_untouched` on each task that changed or whose content was written. */
 export function markTouchedOccurrences(context: WriteContext): void {
@@ -43,9 +35,10 @@ export function deleteUntouchedOccurrences(context: WriteContext): void {
   for (const task of findUntouchedTasks(context, occurrenceKeys)) deleteTask(context, task);
 }
 
-/** Lists the tasks whose content was created, updated or deleted. */
+/** Lists the tasks whose content or time was created, updated or deleted. */
 function listParentTaskKeys({ transaction }: WriteContext): DocumentKey[] {
-  const changes = CONTENT_COLLECTIONS.flatMap(collection => transaction.listChanges(collection));
+  const collections = [...TASK_CONTENT_COLLECTIONS, 'time_entries'] as const;
+  const changes = collections.flatMap(collection => transaction.listChanges(collection));
   return compact(changes.map(({ before, after }) => after ?? before)).map(getTaskKey);
 }
 

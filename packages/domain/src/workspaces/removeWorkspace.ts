@@ -5,6 +5,7 @@ import { deletePage, enqueueJob } from '../commands/jobs';
 import { queryByWorkspace } from '../data/scopeQueries';
 import { WORKSPACE_COLLECTIONS, type Collection } from '../model/collections';
 import type { Workspace } from '../model/workspace';
+import { queryWorkspaceNotifications } from '../notifications/notificationQueries';
 
 const PURGED_COLLECTIONS: Collection[] = ['invitations', ...WORKSPACE_COLLECTIONS];
 
@@ -14,7 +15,8 @@ export const purgeWorkspaceJob: JobDefinition<object> = {
     const queries = PURGED_COLLECTIONS.map(collection =>
       queryByWorkspace(collection, context.workspaceId),
     );
-    return deletePage(context, queries) ? params : null;
+    const notificationQuery = queryWorkspaceNotifications(context.workspaceId);
+    return deletePage(context, [notificationQuery, ...queries]) ? params : null;
   },
 };
 
