@@ -140,8 +140,14 @@ service cloud.firestore {
     }
 
     match /invitations/{invitationId} {
-      allow read: if (hasVerifiedEmail(resource.data.email) && resource.data.status == 'pending')
-        || isAdmin(resource.data.workspace_id);
+      function isPendingForUser() {
+        return hasVerifiedEmail(resource.data.email) && resource.data.status == 'pending';
+      }
+
+      allow read: if isAdmin(resource.data.workspace_id);
+      allow get: if isPendingForUser() && request.time < resource.data.expires_at;
+      // A query cannot filter by request.time, so expireInvitations changes `status` at expires_at.
+      allow list: if isPendingForUser();
     }
 
     match /workspaces/{workspaceId} {

@@ -5,7 +5,10 @@ import { range } from 'es-toolkit';
 import { fetchDocument } from '../../dev/data/server';
 import { createTestAccount, type TestAccount } from '../../dev/data/testAccount';
 import { createTestWorkspace, type TestWorkspace } from '../../dev/data/testWorkspace';
-import { markExpiredInvitations } from '../src/members/markExpiredInvitations';
+import {
+  expireInvitationsUntil,
+  markExpiredInvitations,
+} from '../src/members/markExpiredInvitations';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const UNAVAILABLE_MESSAGE = 'This invitation is no longer available';
@@ -165,6 +168,20 @@ describe('expiry', () => {
     await backdateInvitation(7);
     await markExpiredInvitations();
     expect(await fetchInvitation()).toMatchObject({ status: 'expired' });
+  });
+
+  test('the scheduled job waits for an expiry that comes before its next run', async () => {
+    const expires_at = Date.now() + 1_000;
+    await workspace.seed(({ transaction }) => {
+      const invitation = transaction.get('invitations', { id: getReference().invitation_id })!;
+      transaction.update('invitations', invitation, { expires_at });
+    });
+
+    await expireInvitationsUntil(expires_at);
+
+    const invitation = await fetchInvitation();
+    expect(invitation?.status).toBe('expired');
+    expect(invitation?.updated_at).toBeGreaterThanOrEqual(expires_at);
   });
 
   test('a renewed invitation can be accepted', async () => {

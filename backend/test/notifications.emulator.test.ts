@@ -221,6 +221,17 @@ describe('invited', () => {
     ]);
   });
 
+  test('revoking the invitation marks its notification read', async () => {
+    const invitee = await createTestAccount();
+    const invitation_id = await sendInvitation(invitee);
+    await pollUntil(async () => (await fetchNotifications(invitee)).length > 0);
+
+    await ana.execute(workspace.id, 'invitation.revoke', { invitation_id });
+
+    await pollUntil(async () => (await fetchNotifications(invitee)).every(({ read }) => read));
+    expect(await fetchNotifications(invitee)).toMatchObject([{ type: 'invited', read: true }]);
+  });
+
   test('does not notify an account whose email is not verified', async () => {
     const invitee = await createTestAccount({ isEmailVerified: false });
     await notifyInvitee(await sendInvitation(invitee));

@@ -19,6 +19,7 @@ import {
   writeAsServer,
 } from './rulesEnvironment';
 
+const HOUR_MS = 60 * 60 * 1000;
 const INVITEE_ID = createId('invitee');
 const INVITEE_EMAIL = `${INVITEE_ID}@example.com`;
 const INVITATION_PATH = `invitations/${createId('invitation')}`;
@@ -37,14 +38,22 @@ const queryByInviteeEmail = client =>
 
 setUpRulesEnvironment();
 
-beforeAll(() =>
-  writeAsServer(INVITATION_PATH, {
+function writeInvitation(remainingMs: number) {
+  return writeAsServer(INVITATION_PATH, {
     workspace_id: WORKSPACE_ID,
     email: INVITEE_EMAIL,
     role: 'viewer',
     status: 'pending',
-  }),
-);
+    expires_at: new Date(Date.now() + remainingMs),
+  });
+}
+
+beforeEach(() => writeInvitation(HOUR_MS));
+
+test('an invitee cannot get a pending invitation after its expiry', async () => {
+  await writeInvitation(-1);
+  await assertFails(getInvitation(createInviteeClient()));
+});
 
 describe.each([
   ['lower', INVITEE_EMAIL],

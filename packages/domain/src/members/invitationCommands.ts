@@ -8,6 +8,7 @@ import { matchesQuery } from '../data/query';
 import { queryByWorkspace } from '../data/scopeQueries';
 import { LIMITS } from '../limits';
 import { ROLES, type Invitation } from '../model/member';
+import { markInvitationRead } from '../notifications/markInvitationRead';
 import { emailSchema, idSchema } from '../schemas';
 import { requireWorkspace } from '../workspaces/requireWorkspace';
 import { addMember } from './addMember';
@@ -83,6 +84,7 @@ export const acceptInvitationCommand = defineCommand({
     const { transaction, workspaceId, actorId } = context;
     const invitation = requireReceivedInvitation(context, invitation_id);
     transaction.update('invitations', invitation, { status: 'accepted' });
+    markInvitationRead(transaction, invitation, actorId);
 
     const members = transaction.query(queryByWorkspace('members', workspaceId));
     if (members.some(member => member.id === actorId)) return;
@@ -98,6 +100,7 @@ export const declineInvitationCommand = defineCommand({
   apply(context, { invitation_id }): void {
     const invitation = requireReceivedInvitation(context, invitation_id);
     context.transaction.update('invitations', invitation, { status: 'declined' });
+    markInvitationRead(context.transaction, invitation, context.actorId);
   },
 });
 

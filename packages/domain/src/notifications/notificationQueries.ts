@@ -17,6 +17,16 @@ export function queryUnreadNotifications(userId: string): Query<'notifications'>
   };
 }
 
+export function queryUnreadInvitationNotifications(userId: string): Query<'notifications'> {
+  return {
+    ...queryByUser('notifications', userId),
+    where: [
+      ['type', '==', 'invited'],
+      ['read', '==', false],
+    ],
+  };
+}
+
 /** Selects the notifications of all users about one comment. */
 export function queryCommentNotifications(commentId: string): Query<'notifications'> {
   return { collection: 'notifications', parent: null, where: [['comment_id', '==', commentId]] };
