@@ -8,6 +8,7 @@ import type { Label } from '@tidelane/domain/model/label';
 import type { Member } from '@tidelane/domain/model/member';
 import { PRIORITIES } from '@tidelane/domain/model/task';
 import { hasPermission } from '@tidelane/domain/permissions';
+import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { selectCategories, selectLabels, selectMembers } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
@@ -93,15 +94,16 @@ function createIdField(
   };
 }
 
-function listAssigneeOptions(members: Member[], userId: string): FilterOption[] {
-  const otherMembers = members.filter(member => member.user_id !== userId);
+export function listAssigneeOptions(members: Member[], userId: string): FilterOption[] {
+  const [ownMembers, otherMembers] = partition(members, member => member.user_id === userId);
+  const isHidden = (member: Member): boolean => !hasPermission(member.role, 'edit_tasks');
   return [
-    { value: userId, label: 'Me' },
+    ...ownMembers.map(member => ({ value: userId, label: 'Me', isHidden: isHidden(member) })),
     ...otherMembers.map(member => ({
       value: member.user_id,
       label: member.display_name,
       user: getAvatarUser(member),
-      isHidden: !hasPermission(member.role, 'edit_tasks'),
+      isHidden: isHidden(member),
     })),
     { value: NONE_ID, label: 'Unassigned' },
   ];
