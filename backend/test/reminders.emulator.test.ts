@@ -71,6 +71,20 @@ test('assignees in Auckland and Los Angeles each get theirs at 09:00', async () 
   expect(await countRemindersAt('2011-05-09T09:00-07:00')).toEqual([1, 1]);
 });
 
+test('an unassigned task reminds an admin whose only teammate is a viewer', async () => {
+  await workspace.addMember('viewer');
+  await addDueTask({ assignee_ids: [] });
+  await runJobAt(REMINDER_TIME_UTC);
+  expect(await fetchRemindedDates()).toEqual([DUE_DATE]);
+});
+
+test('an unassigned task does not remind an admin who works with a member', async () => {
+  await workspace.addMember('member');
+  await addDueTask({ assignee_ids: [] });
+  await runJobAt(REMINDER_TIME_UTC);
+  expect(await fetchRemindedDates()).toEqual([]);
+});
+
 test('a done task gets no reminder', async () => {
   await addDueTask({ column: 'Done' });
   await runJobAt(REMINDER_TIME_UTC);

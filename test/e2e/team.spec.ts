@@ -146,6 +146,16 @@ test.describe('who is doing what', { tag: '@people' }, () => {
     await pollTask(workspace, 'Emails').toMatchObject({ assignee_ids: [ana.id, jo.id] });
   });
 
+  test("Team counts a freelancer's unassigned task as their own", async ({ page }) => {
+    const workspace = await createTestWorkspace();
+    await workspace.addTasks([{ title: 'Send the invoice' }]);
+    await openWorkspace(page, workspace);
+
+    await openTab(page, 'Team');
+
+    await expect(getButtonByPrefix(page, 'Ana Lima')).toContainText('1 open');
+  });
+
   test('a Workload cell opens its tasks, and a hand-over moves the count', async ({ page }) => {
     const { workspace } = await createTeam();
     await openWorkspace(page, workspace);

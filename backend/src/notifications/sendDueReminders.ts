@@ -1,11 +1,15 @@
 import { deriveId } from '@tidelane/domain/commands/deriveId';
 import { decodeSnapshot } from '@tidelane/domain/data/codec';
 import type { Transaction } from '@tidelane/domain/data/Transaction';
+import { queryAssignableMembers } from '@tidelane/domain/members/memberQueries';
 import type { Day, Instant } from '@tidelane/domain/model/base';
 import type { Task } from '@tidelane/domain/model/task';
 import { queryTasksDueIn } from '@tidelane/domain/notifications/notificationQueries';
 import { notifyMembers, type TaskEvent } from '@tidelane/domain/notifications/notifyMembers';
+import { getSoloMemberId } from '@tidelane/domain/team/soloMember';
+import { compact, uniq } from 'es-toolkit';
 import { buildQuery } from '../firestore/buildQuery';
+import { fetchDocuments } from '../firestore/fetchDocuments';
 import { runDomainTransaction } from '../firestore/runDomainTransaction';
 import { getReminderRange, isReminderDue } from './reminderTime';
 
@@ -19,12 +23,17 @@ interface Reminder {
   dueDate: Day;
 }
 
+/** The result of `getSoloMemberId`, by workspace id. */
+type SoloMemberIds = Map<string, string | null>;
+
 /** Sends each reminder that is due at `now` and has not been sent. */
 export async function sendDueReminders(now: Instant): Promise<void> {
   const query = buildQuery({ ...queryTasksDueIn(getReminderRange(now)), limit: PAGE_SIZE });
   let page = await query.get();
   while (!page.empty) {
-    const reminders = page.docs.map(decodeSnapshot<'tasks'>).flatMap(listReminders);
+    const tasks = page.docs.map(decodeSnapshot<'tasks'>);
+    const soloMemberIds = await fetchSoloMemberIds(tasks.filter(isUnassigned));
+    const reminders = tasks.flatMap(task => listReminders(task, soloMemberIds));
     await runDomainTransaction(transaction => {
       const events = filterDueReminders(transaction, reminders, now).map(convertToEvent);
       notifyMembers(transaction, events, now);
@@ -33,11 +42,27 @@ export async function sendDueReminders(now: Instant): Promise<void> {
   }
 }
 
-function listReminders(task: Task): Reminder[] {
+function isUnassigned(task: Task): boolean {
+  return task.assignee_ids.length === 0;
+}
+
+async function fetchSoloMemberIds(tasks: Task[]): Promise<SoloMemberIds> {
+  const workspaceIds = uniq(tasks.map(task => task.workspace_id));
+  const entries = workspaceIds.map(async workspaceId => {
+    const members = await fetchDocuments({ ...queryAssignableMembers(workspaceId), limit: 2 });
+    return [workspaceId, getSoloMemberId(members)] as const;
+  });
+  return new Map(await Promise.all(entries));
+}
+
+function listReminders(task: Task, soloMemberIds: SoloMemberIds): Reminder[] {
   const { workspace_id, project_id, due_date: dueDate } = task;
   if (!dueDate) return [];
   const id = deriveId(task.id, `due_soon/${workspace_id}/${project_id}/${dueDate}`);
-  return task.assignee_ids.map(user_id => ({ id, user_id, task, dueDate }));
+  const userIds = isUnassigned(task)
+    ? compact([soloMemberIds.get(workspace_id)])
+    : task.assignee_ids;
+  return userIds.map(user_id => ({ id, user_id, task, dueDate }));
 }
 
 function filterDueReminders(

@@ -1,6 +1,7 @@
 import type { Task } from '@tidelane/domain/model/task';
 import { isOpen } from '@tidelane/domain/tasks/progress';
 import { groupByAssignee, type AssigneeId } from '@tidelane/domain/team/groupByAssignee';
+import { getSoloMemberId } from '@tidelane/domain/team/soloMember';
 import type { Tables } from '@tidelane/sync/DocumentStore';
 import {
   createTableSelector,
@@ -29,13 +30,18 @@ export function selectAssignedTasks(tables: Tables, assigneeId: AssigneeId): Tas
   return selectOpenTasksByAssignee(tables).get(assigneeId) ?? NO_TASKS;
 }
 
-export function selectIsSoloWorkspace(tables: Tables): boolean {
-  return tables.members.size === 1;
+function selectSoloMemberId(tables: Tables): string | null {
+  return getSoloMemberId(selectAssignableMembers(tables));
 }
 
-/** The open tasks assigned to `userId`, or all open tasks if the workspace has no other member. */
+/** Whether one person does all of the workspace's work. Viewers do not count. */
+export function selectIsSoloWorkspace(tables: Tables): boolean {
+  return selectSoloMemberId(tables) !== null;
+}
+
+/** The open tasks assigned to `userId`, or all open tasks if that is the solo member. */
 export function selectOwnTasks(tables: Tables, userId: string): Task[] {
-  return selectIsSoloWorkspace(tables)
+  return selectSoloMemberId(tables) === userId
     ? selectOpenTasks(tables)
     : selectAssignedTasks(tables, userId);
 }

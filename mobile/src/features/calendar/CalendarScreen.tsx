@@ -11,6 +11,7 @@ import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { selectIsSoloWorkspace } from '../assignees/assigneeSelectors';
 import { LoadingState } from '../shell/LoadingState';
 import { useOpenTask } from '../tasks/useOpenTask';
 import { CalendarView } from './CalendarView';
@@ -23,7 +24,10 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const { areTasksLoaded } = useWorkspaceStatus();
   const hasProjects = useDocuments(tables => selectActiveProjects(tables).length > 0);
   const allTasks = useDocuments(selectActiveTasks);
-  const [isMineOnly, setIsMineOnly] = useState(false);
+  const isSolo = useDocuments(selectIsSoloWorkspace);
+  const [isMineOnlyChosen, setIsMineOnlyChosen] = useState(false);
+  const hasMineOnlyChip = canEdit && !isSolo;
+  const isMineOnly = hasMineOnlyChip && isMineOnlyChosen;
   const tasks = useMemo(
     () => (isMineOnly ? allTasks.filter(task => task.assignee_ids.includes(userId)) : allTasks),
     [allTasks, isMineOnly, userId],
@@ -46,9 +50,13 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
     );
   }
 
-  const mineOnlyChip = canEdit && (
+  const mineOnlyChip = hasMineOnlyChip && (
     <View style={styles.chip}>
-      <Chip label="Only mine" isSelected={isMineOnly} onPress={() => setIsMineOnly(!isMineOnly)} />
+      <Chip
+        label="Only mine"
+        isSelected={isMineOnly}
+        onPress={() => setIsMineOnlyChosen(!isMineOnly)}
+      />
     </View>
   );
 

@@ -1,4 +1,5 @@
 import { formatCount } from '@tidelane/domain/formatCount';
+import type { Task } from '@tidelane/domain/model/task';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
@@ -6,7 +7,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../store/routes';
 import { useDocuments } from '../../store/useDocuments';
 import { useUserId } from '../../store/useSession';
-import { useWorkspaceStatus } from '../../store/useWorkspace';
+import { usePermission, useWorkspaceStatus } from '../../store/useWorkspace';
 import { createStyles } from '../../ui/createStyles';
 import { StatTile } from '../../ui/StatTile';
 import { selectIsSoloWorkspace } from '../assignees/assigneeSelectors';
@@ -21,17 +22,20 @@ export function DueStats(): ReactElement {
   const userId = useUserId();
   const { areTasksLoaded } = useWorkspaceStatus();
   const { thisWeek, overdue } = useDueTasks();
+  const canEdit = usePermission('edit_tasks');
   const isSolo = useDocuments(selectIsSoloWorkspace);
 
-  const ownCount = thisWeek.filter(task => isSolo || task.assignee_ids.includes(userId)).length;
-  const projectCount = new Set(overdue.map(task => task.project_id)).size;
+  const ownCount = thisWeek.filter(task => task.assignee_ids.includes(userId)).length;
+  const isOwnCountShown = canEdit && !isSolo && thisWeek.length > 0;
   const weekFigures = {
     value: thisWeek.length,
-    caption: `${formatCount(ownCount, 'is', 'are')} yours`,
+    caption: isOwnCountShown
+      ? `${formatCount(ownCount, 'is', 'are')} yours`
+      : describeProjects(thisWeek, 'Nothing due'),
   };
   const overdueFigures = {
     value: overdue.length,
-    caption: projectCount > 0 ? `in ${formatCount(projectCount, 'project')}` : 'All on time',
+    caption: describeProjects(overdue, 'All on time'),
   };
 
   return (
@@ -51,6 +55,11 @@ export function DueStats(): ReactElement {
       />
     </View>
   );
+}
+
+function describeProjects(tasks: Task[], emptyText: string): string {
+  const projectCount = new Set(tasks.map(task => task.project_id)).size;
+  return projectCount > 0 ? `in ${formatCount(projectCount, 'project')}` : emptyText;
 }
 
 const useStyles = createStyles(({ spacing }) => ({

@@ -2,13 +2,12 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useDocuments } from '../../store/useDocuments';
 import { EmptyState } from '../../ui/EmptyState';
-import { selectIsSoloWorkspace } from '../assignees/assigneeSelectors';
 import { InviteSheet } from '../members/InviteSheet';
 
 /** Lets the only member of a workspace, who is its admin, invite others. */
 export function InvitePrompt(): ReactElement | null {
   const [isInviting, setIsInviting] = useState(false);
-  if (!useDocuments(selectIsSoloWorkspace)) return null;
+  if (useDocuments(tables => tables.members.size) !== 1) return null;
   return (
     <>
       <EmptyState

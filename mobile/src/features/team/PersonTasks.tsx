@@ -4,7 +4,6 @@ import { xor } from 'es-toolkit';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePermission } from '../../store/useWorkspace';
 import { useUserLookup } from '../../store/useUserLookup';
 import { Card } from '../../ui/Card';
 import { Checkbox } from '../../ui/Checkbox';
@@ -16,6 +15,7 @@ import { HandOverBar } from './HandOverBar';
 import { HandOverButton } from './HandOverButton';
 import { listColumnSections } from './listColumnSections';
 import { TaskRow } from './TaskRow';
+import { useCanHandOver } from './useCanHandOver';
 import type { Assignee, Team } from './useTeam';
 
 interface PersonTasksProps {
@@ -26,7 +26,7 @@ interface PersonTasksProps {
 /** An assignee's open tasks by project and column, to hand over singly, in a selection or all. */
 export function PersonTasks({ assignee, team }: PersonTasksProps): ReactElement {
   const { id: assigneeId, tasks } = assignee;
-  const canEdit = usePermission('edit_tasks');
+  const canHandOver = useCanHandOver();
   const lookUpUser = useUserLookup();
   const weekHours = useWeekHoursByMember().get(assigneeId ?? '');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -40,7 +40,7 @@ export function PersonTasks({ assignee, team }: PersonTasksProps): ReactElement 
         task={task}
         caption={otherNames.length > 0 ? `With ${otherNames.join(', ')}` : undefined}
         leading={
-          canEdit && (
+          canHandOver && (
             <Checkbox
               label={`Select ${task.title}`}
               isLabelHidden
@@ -80,7 +80,7 @@ export function PersonTasks({ assignee, team }: PersonTasksProps): ReactElement 
           />
         }
       />
-      {canEdit && tasks.length > 0 && (
+      {canHandOver && tasks.length > 0 && (
         <HandOverBar
           assignee={assignee}
           selectedTasks={tasks.filter(task => selectedIds.includes(task.id))}

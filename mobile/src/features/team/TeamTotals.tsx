@@ -40,21 +40,23 @@ export function TeamTotals({
           onPress={onOpenUnassigned}
         />
       )}
-      <Select
-        label="Sort people"
-        options={TEAM_ORDER_OPTIONS}
-        value={order}
-        onChange={onChangeOrder}
-        renderTrigger={openList => (
-          <IconButton
-            icon={ArrowDownWideNarrow}
-            label="Sort people"
-            color={order === 'name' ? 'muted' : 'brand'}
-            size="md"
-            onPress={openList}
-          />
-        )}
-      />
+      {team.assignees.length > 1 && (
+        <Select
+          label="Sort people"
+          options={TEAM_ORDER_OPTIONS}
+          value={order}
+          onChange={onChangeOrder}
+          renderTrigger={openList => (
+            <IconButton
+              icon={ArrowDownWideNarrow}
+              label="Sort people"
+              color={order === 'name' ? 'muted' : 'brand'}
+              size="md"
+              onPress={openList}
+            />
+          )}
+        />
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { Member } from '@tidelane/domain/model/member';
 import type { Project } from '@tidelane/domain/model/project';
 import type { Task } from '@tidelane/domain/model/task';
 import { groupByAssignee, type AssigneeId } from '@tidelane/domain/team/groupByAssignee';
+import { getSoloMemberId } from '@tidelane/domain/team/soloMember';
 import { isProjectInScope, type TeamScope } from '@tidelane/domain/team/teamScope';
 import { useMemo } from 'react';
 import {
@@ -59,12 +60,16 @@ export function useTeam({ projectId, clientName }: TeamScope): Team {
   }, [documents, projectId, clientName]);
 }
 
+/** A solo member has every task, so that list has no Unassigned. */
 function listAssignees(openTasks: Task[], members: Member[]): Assignee[] {
   const membersById = new Map<AssigneeId, Member>(members.map(member => [member.id, member]));
-  const tasksByAssignee = groupByAssignee(
-    openTasks,
-    members.map(member => member.id),
-  );
+  const soloMemberId = getSoloMemberId(members);
+  const tasksByAssignee = soloMemberId
+    ? new Map([[soloMemberId, openTasks]])
+    : groupByAssignee(
+        openTasks,
+        members.map(member => member.id),
+      );
   return [...tasksByAssignee].map(([id, tasks]) => {
     const member = membersById.get(id);
     return { id, name: member?.display_name ?? 'Unassigned', member, tasks };

@@ -1,9 +1,16 @@
 import type { Query } from '../data/query';
 import { queryByWorkspace } from '../data/scopeQueries';
 import type { Instant } from '../model/base';
+import { ROLES } from '../model/member';
+import { hasPermission } from '../permissions';
 
 export function queryAdmins(workspaceId: string): Query<'members'> {
   return { ...queryByWorkspace('members', workspaceId), where: [['role', '==', 'admin']] };
+}
+
+export function queryAssignableMembers(workspaceId: string): Query<'members'> {
+  const roles = ROLES.filter(role => hasPermission(role, 'edit_tasks'));
+  return { ...queryByWorkspace('members', workspaceId), where: [['role', 'in', roles]] };
 }
 
 /** Selects a user's open tasks, archived ones and those of archived projects included. */
