@@ -10,6 +10,8 @@ test.each<[string, ActivityChange]>([
   ['removed the description', { field: 'description', from: 'Two pages', to: null }],
   ['added the labels Copy, Web', { field: 'labels', added: ['Copy', 'Web'], removed: [] }],
   ['assigned Jo and unassigned Rui', { field: 'assignees', added: ['Jo'], removed: ['Rui'] }],
+  ['completed this task', { field: 'completed', to: true }],
+  ['reopened this task', { field: 'completed', to: false }],
   ['restored this task', { field: 'archived', to: false }],
 ])('describes a change as "%s"', (expected, change) => {
   expect(describeChange(change, (_field, value) => value)).toBe(expected);

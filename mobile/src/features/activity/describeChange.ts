@@ -23,6 +23,7 @@ export function isTextChange(change: ActivityChange): change is ValueChange {
 /** Returns the phrase that follows the actor's name, such as "set the deadline to 10 Jul". */
 export function describeChange(change: ActivityChange, formatValue: ValueFormatter): string {
   if (change.field === 'archived') return change.to ? 'archived this task' : 'restored this task';
+  if (change.field === 'completed') return change.to ? 'completed this task' : 'reopened this task';
   return 'added' in change
     ? describeListChange(change, formatValue)
     : describeValueChange(change, formatValue);

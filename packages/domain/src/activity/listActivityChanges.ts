@@ -1,6 +1,7 @@
 import { compact, difference } from 'es-toolkit';
 import type { ActivityChange, ListChange, ValueChange } from '../model/activity';
 import type { Task } from '../model/task';
+import { isOpen } from '../tasks/progress';
 import { getChangedExcerpts } from './getChangedExcerpts';
 
 /** Lists the differences that Activity shows. `namesById` names columns, labels and categories. */
@@ -15,6 +16,8 @@ export function listActivityChanges(
     before.description !== after.description &&
       compareValues('description', ...getChangedExcerpts(before.description, after.description)),
     compareValues('column', before.column_id, after.column_id, getName),
+    before.column_id === after.column_id &&
+      isOpen(before) !== isOpen(after) && { field: 'completed' as const, to: !isOpen(after) },
     compareLists('assignees', before.assignee_ids, after.assignee_ids),
     compareValues('priority', before.priority, after.priority),
     compareValues('start_date', before.start_date, after.start_date),

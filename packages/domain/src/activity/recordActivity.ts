@@ -10,14 +10,20 @@ interface TaskUpdate {
 }
 
 /**
- * Writes one activity document for each task that the command updated. A creation needs none: the
- * task holds `created_by` and `created_at`.
+ * Writes one activity document for each task that the command or job step updated. A creation needs
+ * none: the task holds `created_by` and `created_at`. `deletedNames` names deleted documents by id.
  */
-export function recordActivity(context: WriteContext): void {
+export function recordActivity(
+  context: WriteContext,
+  deletedNames: Record<string, string> = {},
+): void {
   const updates = context.transaction
     .listChanges('tasks')
     .flatMap(({ before, after }) => (before && after && !after.deleted ? [{ before, after }] : []));
-  const namesById = readChangedNames(context, updates);
+  const namesById = new Map([
+    ...Object.entries(deletedNames),
+    ...readChangedNames(context, updates),
+  ]);
 
   for (const { before, after } of updates) {
     const changes = listActivityChanges(before, after, namesById);

@@ -1,3 +1,4 @@
+import { recordActivity } from '../activity/recordActivity';
 import type { Transaction } from '../data/Transaction';
 import type { Instant } from '../model/base';
 import type { WriteContext } from './context';
@@ -21,6 +22,7 @@ export function applyJobStep(transaction: Transaction, jobId: string, now: Insta
   };
   const params = definition.runStep(context, job.params);
   REACTIONS.forEach(react => react(context));
+  recordActivity(context, definition.getDeletedNames?.(job.params));
 
   if (params === null) transaction.delete('jobs', job);
   else transaction.update('jobs', job, { params, step_count: job.step_count + 1 });

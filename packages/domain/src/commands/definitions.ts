@@ -27,6 +27,8 @@ export interface JobDefinition<Params = unknown> {
   type: string;
   /** Does one transaction's share of the work. Returns the next step's params, or null when done. */
   runStep(context: WriteContext, params: Params): Params | null;
+  /** Names by id, for Activity, the deleted documents that the job removes from tasks. */
+  getDeletedNames?(params: Params): Record<string, string>;
 }
 
 /** What one feature adds to the write path. */

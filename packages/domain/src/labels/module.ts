@@ -60,8 +60,9 @@ function defineDeleteCommand(
     permission: 'manage_labels',
     summary: `Delete a ${LABEL_KINDS[collection].noun}`,
     apply(context, { id }): void {
-      context.transaction.delete(collection, requireLabel(context, collection, id));
-      enqueueJob(context, removeFromTasksJob, { collection, id });
+      const label = requireLabel(context, collection, id);
+      context.transaction.delete(collection, label);
+      enqueueJob(context, removeFromTasksJob, { collection, id, name: label.name });
     },
   });
 }

@@ -22,9 +22,16 @@ export interface ListChange {
   removed: string[];
 }
 
-export type ActivityChange = ValueChange | ListChange | { field: 'archived'; to: boolean };
+/** `completed` is recorded only without a move, as when the task's column is marked done. */
+interface CompletionChange {
+  field: 'completed';
+  to: boolean;
+}
 
-/** What one command changed in one task. */
+export type ActivityChange =
+  ValueChange | ListChange | CompletionChange | { field: 'archived'; to: boolean };
+
+/** What one command or job step changed in one task. */
 export interface Activity extends TaskDocument {
   actor_id: string;
   created_at: Instant;
