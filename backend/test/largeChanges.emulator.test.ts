@@ -67,6 +67,21 @@ describe(`with ${TASK_COUNT} tasks and an interrupted job`, () => {
     expect(movedTasks.sort(comparePositions).map(task => task.title)).toEqual(TITLES);
   });
 
+  test('a drop into a gap below 1e-6 renumbers the column', async () => {
+    const [moved, previous, next] = (await workspace.fetchAll('tasks')).sort(comparePositions);
+    await writeDocuments('tasks', [{ ...next, position: previous.position + 1e-7 }]);
+    const tasks = await executeWithInterruption('task.move', {
+      ...firstColumn,
+      task_id: moved.id,
+      previous_id: previous.id,
+      next_id: next.id,
+    });
+    const expectedTitles = [previous.title, moved.title, ...TITLES.slice(2)];
+    expect(tasks.sort(comparePositions).map(task => [task.position, task.title])).toEqual(
+      expectedTitles.map((title, index) => [index + 1, title]),
+    );
+  });
+
   test('marking a column done completes every task', async () => {
     const tasks = await executeWithInterruption('column.update', { ...firstColumn, is_done: true });
     expect(tasks.filter(task => task.completed_at !== null).length).toBe(TASK_COUNT);

@@ -24,8 +24,11 @@ export interface Siblings<Item extends Positioned> {
   findLast(): Item | undefined;
   /** Reads every sibling, so an ordinary move does not call it. */
   listAll(): Item[];
-  setPosition(item: Item, position: number): void;
+  /** Repositions the sorted `items` so that slot `slotIndex` has room, and returns its position. */
+  renumberItems(items: Item[], slotIndex: number): number;
 }
+
+type PositionSetter<Item> = (item: Item, position: number) => void;
 
 /** Orders by `position`, and equal positions by `id`. */
 export function comparePositions(a: Positioned, b: Positioned): number {
@@ -51,13 +54,14 @@ export function findSlotIndex(items: readonly { id: string }[], neighbors: Neigh
 /** Adapts a list that is already loaded. */
 export function createSiblings<Item extends Positioned>(
   items: Item[],
-  setPosition: Siblings<Item>['setPosition'],
+  setPosition: PositionSetter<Item>,
 ): Siblings<Item> {
   return {
     findById: id => items.find(item => item.id === id),
     findLast: () => [...items].sort(comparePositions).pop(),
     listAll: () => items,
-    setPosition,
+    renumberItems: (sortedItems, slotIndex) =>
+      renumberAroundSlot(sortedItems, slotIndex, setPosition),
   };
 }
 
@@ -82,9 +86,16 @@ export function allocatePosition<Item extends Positioned>(
     return getPositionBetween(items[slotIndex - 1], items[slotIndex]);
   }
 
-  items.forEach((item, index) =>
-    siblings.setPosition(item, index < slotIndex ? index + 1 : index + 2),
-  );
+  return siblings.renumberItems(items, slotIndex);
+}
+
+/** Numbers the sorted `items` and the slot at `slotIndex` 1, 2, 3, …, and returns the slot's number. */
+export function renumberAroundSlot<Item>(
+  items: Item[],
+  slotIndex: number,
+  setPosition: PositionSetter<Item>,
+): number {
+  items.forEach((item, index) => setPosition(item, index < slotIndex ? index + 1 : index + 2));
   return slotIndex + 1;
 }
 

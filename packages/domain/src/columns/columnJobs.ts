@@ -5,7 +5,7 @@ import type { Column } from '../model/column';
 import { getCompletion } from '../tasks/completion';
 import { queryLastColumnTask } from '../tasks/taskQueries';
 import { queryCompletedTaskPage, queryOpenTaskPage, queryTopTaskPage } from './columnQueries';
-import type { ColumnReference } from './requireColumn';
+import { findColumn, type ColumnReference } from './requireColumn';
 
 type ColumnJob = JobDefinition<ColumnReference>;
 
@@ -27,15 +27,6 @@ function defineColumnJob(
       return column && processPage(context, column) ? reference : null;
     },
   };
-}
-
-/** Returns tombstones too. A column is missing only once its project has been deleted. */
-function findColumn(
-  { transaction, workspaceId }: WriteContext,
-  project_id: string,
-  id: string,
-): Column | undefined {
-  return transaction.get('columns', { workspace_id: workspaceId, project_id, id });
 }
 
 function syncCompletionPage(context: WriteContext, column: Column): boolean {

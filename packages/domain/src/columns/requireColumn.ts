@@ -13,14 +13,22 @@ export function getColumnReference(column: Column): ColumnReference {
   return { project_id: column.project_id, column_id: column.id };
 }
 
+/** Returns tombstones too. A column is missing only once its project has been deleted. */
+export function findColumn(
+  { transaction, workspaceId }: WriteContext,
+  project_id: string,
+  id: string,
+): Column | undefined {
+  return transaction.get('columns', { workspace_id: workspaceId, project_id, id });
+}
+
 /** Returns a column of an active project that has not been deleted. */
 export function requireColumn(
   context: WriteContext,
   { project_id, column_id }: ColumnReference,
 ): Column {
   requireActiveProject(context, project_id);
-  const key = { workspace_id: context.workspaceId, project_id, id: column_id };
-  const column = context.transaction.get('columns', key);
+  const column = findColumn(context, project_id, column_id);
   if (!column || column.merge_target_id) throw new Refusal('not_found', 'That column was deleted');
   return column;
 }

@@ -8,6 +8,7 @@ import { editTask } from '../taskEdits/editTask';
 import { insertTask } from './insertTask';
 import { moveTask } from './moveTask';
 import type { Completions } from './previousCompletions';
+import { renumberColumnJob } from './renumberColumn';
 import { requireTask, taskReferenceSchema } from './requireTask';
 import { assigneeIdsSchema, labelIdsSchema, taskValuesSchema } from './taskFields';
 
@@ -75,4 +76,5 @@ export const tasksModule = {
     'task.move': moveTaskCommand,
     'task.move_to_lane': moveToLaneCommand,
   },
+  jobs: [renumberColumnJob],
 } satisfies FeatureModule;

@@ -4,15 +4,17 @@ import type { Task } from '../model/task';
 import { allocatePosition, type Neighbors } from '../ordering';
 import { getCompletion } from './completion';
 import { getCompletions, readCompletions, type Completions } from './previousCompletions';
+import { renumberColumn } from './renumberColumn';
 import { queryColumnTasks, queryLastColumnTask } from './taskQueries';
 
 /** Returns the position for task `taskId` between `neighbors` in `column`. */
 export function allocateTaskPosition(
-  { transaction }: WriteContext,
+  context: WriteContext,
   taskId: string,
   column: Column,
   neighbors: Neighbors,
 ): number {
+  const { transaction } = context;
   const isSibling = (task: Task | undefined): task is Task =>
     task?.column_id === column.id && !task.archived && task.id !== taskId;
 
@@ -28,7 +30,7 @@ export function allocateTaskPosition(
       },
       findLast: () => transaction.query(queryLastColumnTask(column))[0],
       listAll: () => transaction.query(queryColumnTasks(column)).filter(isSibling),
-      setPosition: (task, position) => transaction.update('tasks', task, { position }),
+      renumberItems: (tasks, slotIndex) => renumberColumn(context, column, tasks, slotIndex),
     },
     neighbors,
   );

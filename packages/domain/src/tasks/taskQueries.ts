@@ -23,6 +23,22 @@ export function queryColumnTasks(column: Column): Query<'tasks'> {
   };
 }
 
+/** Selects the column's tasks before `position`, the nearest first. */
+export function queryColumnTasksBefore(column: Column, position: number): Query<'tasks'> {
+  const query = queryColumnTasks(column);
+  return {
+    ...query,
+    where: [...query.where, ['position', '<', position]],
+    orderBy: ['position', 'desc'],
+  };
+}
+
+/** Selects the column's tasks after `position`, the nearest first. */
+export function queryColumnTasksAfter(column: Column, position: number): Query<'tasks'> {
+  const query = queryColumnTasks(column);
+  return { ...query, where: [...query.where, ['position', '>', position]] };
+}
+
 export function queryLastColumnTask(column: Column): Query<'tasks'> {
   return { ...queryColumnTasks(column), orderBy: ['position', 'desc'], limit: 1 };
 }
