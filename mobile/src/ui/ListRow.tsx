@@ -1,20 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** From this font scale, `trailing` goes below the text so that the title keeps its width. */
-const STACKED_FONT_SCALE = 1.5;
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   /** Before the title: an `IconTile`, an `Avatar` or an `Icon`. */
   leading?: ReactNode;
-  /** Read-only content after the title, inside the pressable area. */
+  /** Read-only content after the title, or below it with large text. Inside the pressable area. */
   trailing?: ReactNode;
   /** Controls at the end of the row, outside the pressable area. */
   actions?: ReactNode;
@@ -45,7 +43,7 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {leading}

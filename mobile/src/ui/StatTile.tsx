@@ -1,10 +1,11 @@
 import { spacing, type Tone } from '@tidelane/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useTheme } from './useTheme';
 
 interface StatTileProps {
   label: string;
@@ -15,6 +16,8 @@ interface StatTileProps {
   onPress?(): void;
 }
 
+const LABEL_MAX_FONT_SCALE = 1.4;
+
 /** One key figure. Put tiles in a row, where they share the width equally. */
 export function StatTile({
   label,
@@ -24,6 +27,10 @@ export function StatTile({
   tone,
   onPress,
 }: StatTileProps): ReactElement {
+  const { typography } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, LABEL_MAX_FONT_SCALE);
+  // Room for two lines keeps the values of a row of tiles level when one label wraps.
+  const minHeight = 2 * typography.overline.lineHeight * fontScale;
   return (
     <Card
       role={onPress ? 'button' : 'group'}
@@ -31,8 +38,13 @@ export function StatTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <View style={styles.header}>
-        <Text variant="overline" color="muted" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <View style={[styles.header, { minHeight }]}>
+        <Text
+          variant="overline"
+          color="muted"
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         <IconTile icon={icon} tone={tone} size="small" />

@@ -1,6 +1,6 @@
 import type { TextVariant } from '@tidelane/theme';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { createStyles } from './createStyles';
 import { getTextColor, type TextColor } from './getTextColor';
 import { useTheme } from './useTheme';
@@ -24,6 +24,7 @@ export function Text({
   return (
     <NativeText
       {...textProps}
+      numberOfLines={getLineLimit(textProps)}
       style={[
         styles.text,
         styles[variant],
@@ -33,6 +34,15 @@ export function Text({
       ]}
     />
   );
+}
+
+/** A limit of several lines grows with the text size, so that large text loses no more words. */
+function getLineLimit({
+  numberOfLines,
+  maxFontSizeMultiplier,
+}: NativeTextProps): number | undefined {
+  if (!numberOfLines || numberOfLines === 1 || maxFontSizeMultiplier) return numberOfLines;
+  return Math.round(numberOfLines * Math.max(1, PixelRatio.getFontScale()));
 }
 
 const useStyles = createStyles(({ typography }) => ({

@@ -67,6 +67,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.sm,

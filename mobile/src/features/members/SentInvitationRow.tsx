@@ -25,6 +25,7 @@ export function SentInvitationRow({ invitation, onPress }: SentInvitationRowProp
         <IconTile icon={isOpen ? Mail : MailWarning} tone={isOpen ? 'neutral' : 'warning'} />
       }
       trailing={<RolePill role={invitation.role} />}
+      hasChevron={false}
       onPress={onPress}
     />
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button';
 import { createStyles } from '../../ui/createStyles';
 import { Text } from '../../ui/Text';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { ArchiveAction } from './actions/ArchiveAction';
 import { AssignAction } from './actions/AssignAction';
 import { CategoryAction } from './actions/CategoryAction';
@@ -14,16 +15,26 @@ import { PriorityAction } from './actions/PriorityAction';
 import { endSelection } from './selectionStore';
 import { useSelectedTasks } from './useSelectedTasks';
 
+const ACTIONS = [
+  MoveAction,
+  AssignAction,
+  LabelAction,
+  PriorityAction,
+  CategoryAction,
+  DeadlineAction,
+  ArchiveAction,
+];
+
 interface SelectionToolbarProps {
   projectId: string;
 }
 
-/** The number of selected cards above the actions on them, which scroll when they do not fit. */
+/** The number of selected cards above the actions on them, which take two rows when narrow. */
 export function SelectionToolbar({ projectId }: SelectionToolbarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tasks = useSelectedTasks(projectId);
-  const actionProps = { projectId, tasks };
+  const isNarrow = useIsNarrow();
 
   return (
     <View
@@ -44,20 +55,13 @@ export function SelectionToolbar({ projectId }: SelectionToolbarProps): ReactEle
             onPress={endSelection}
           />
         </View>
-        <ScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.actions}
-        >
-          <MoveAction {...actionProps} />
-          <AssignAction {...actionProps} />
-          <LabelAction {...actionProps} />
-          <PriorityAction {...actionProps} />
-          <CategoryAction {...actionProps} />
-          <DeadlineAction {...actionProps} />
-          <ArchiveAction {...actionProps} />
-        </ScrollView>
+        <View style={[styles.actions, isNarrow && styles.wrappedActions]}>
+          {ACTIONS.map((Action, index) => (
+            <View key={index} style={isNarrow ? styles.wrappedAction : styles.action}>
+              <Action projectId={projectId} tasks={tasks} />
+            </View>
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -79,10 +83,8 @@ const useStyles = createStyles(({ colors, shadows, sizes, spacing }) => ({
     paddingRight: spacing.sm,
   },
   count: { flex: 1 },
-  actions: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  actions: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  action: { flexGrow: 1 },
+  wrappedActions: { flexWrap: 'wrap' },
+  wrappedAction: { width: '25%' },
 }));

@@ -1,9 +1,10 @@
 import { sizes, spacing } from '@tidelane/theme';
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useTheme } from '../../ui/useTheme';
 import { DRAG_DELAY_MS } from './ReorderableRow';
 
 interface RowTitleProps {
@@ -15,8 +16,16 @@ interface RowTitleProps {
 
 /** The title of a subtask or a checklist item. */
 export function RowTitle({ title, isDone, onPress }: RowTitleProps): ReactElement {
+  const { typography } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Centers the first line on the checkbox.
+  const paddingVertical = Math.max(
+    0,
+    (sizes.touchTarget - typography.body.lineHeight * fontScale) / 2,
+  );
+  const style = [styles.title, { paddingVertical }];
   const text = <Text color={isDone ? 'muted' : 'default'}>{title}</Text>;
-  if (!onPress) return <View style={styles.title}>{text}</View>;
+  if (!onPress) return <View style={style}>{text}</View>;
   return (
     <Touchable
       aria-label={`Rename ${title}`}
@@ -24,7 +33,7 @@ export function RowTitle({ title, isDone, onPress }: RowTitleProps): ReactElemen
       // With a long-press handler, the release that ends a drag is not a press.
       onLongPress={noop}
       delayLongPress={DRAG_DELAY_MS}
-      style={styles.title}
+      style={style}
     >
       {text}
     </Touchable>
@@ -35,7 +44,6 @@ const styles = StyleSheet.create({
   title: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.md - 1,
     paddingRight: spacing.md,
   },
 });

@@ -73,5 +73,12 @@ export function DateButton({
 }
 
 const styles = StyleSheet.create({
-  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  date: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
+  },
 });

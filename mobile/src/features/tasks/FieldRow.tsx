@@ -1,9 +1,13 @@
 import { sizes, spacing } from '@tidelane/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+
+/** At a font scale of 1. Every row has the same width, so that the values line up. */
+const LABEL_WIDTH = 100;
 
 interface FieldRowProps {
   icon: IconComponent;
@@ -20,7 +24,7 @@ interface FieldRowProps {
   children?: ReactNode;
 }
 
-/** One row of Task detail's field card: an icon and a label, then the value. */
+/** One row of Task detail's field card: an icon and a label, with the value beside or below them. */
 export function FieldRow({
   icon,
   label,
@@ -30,16 +34,21 @@ export function FieldRow({
   onPress,
   children,
 }: FieldRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
+  const rowStyle = isStacked ? styles.stackedRow : styles.row;
   const valueText = value || placeholder;
   const content = (
     <>
-      <View style={styles.label}>
+      <View
+        style={[styles.group, !isStacked && [styles.label, { width: LABEL_WIDTH * fontScale }]]}
+      >
         <Icon icon={icon} size="sm" color="muted" />
         <Text variant="caption" color="muted">
           {label}
         </Text>
       </View>
-      <View style={styles.value}>
+      <View style={[styles.group, isStacked ? styles.stackedValue : styles.value]}>
         {leading}
         {children || (
           <Text color={value ? 'default' : 'muted'} numberOfLines={2} style={styles.valueText}>
@@ -49,9 +58,9 @@ export function FieldRow({
       </View>
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable aria-label={`${label}: ${valueText}`} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={`${label}: ${valueText}`} onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -64,14 +73,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  label: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: spacing.sm,
-    minWidth: 100,
-    minHeight: sizes.touchTarget,
-  },
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedRow: { paddingTop: spacing.sm },
+  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { alignSelf: 'flex-start', minHeight: sizes.touchTarget },
+  value: { flex: 1 },
+  stackedValue: { minHeight: sizes.touchTarget },
   valueText: { flexShrink: 1 },
 });

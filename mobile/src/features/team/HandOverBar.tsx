@@ -31,7 +31,7 @@ export function HandOverBar({
         {hasSelection ? (
           <Button label="Clear selection" variant="ghost" onPress={onClearSelection} />
         ) : (
-          <Text variant="caption" color="muted" style={styles.hint}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3} style={styles.hint}>
             Or select some tasks
           </Text>
         )}

@@ -7,6 +7,7 @@ import { selectColumnsByProject } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { selectUserRunningEntry } from '../time/timerSelectors';
 import type { Assignee } from './useTeam';
 
@@ -18,6 +19,7 @@ interface TasksUnderWayProps {
 
 /** The most urgent of a person's tasks under way, except the one that their timer line names. */
 export function TasksUnderWay({ assignee }: TasksUnderWayProps): ReactElement | null {
+  const isRow = !useIsLargeText();
   const columnsByProject = useDocuments(selectColumnsByProject);
   const columnsById = useDocuments(tables => tables.columns);
   const runningEntry = useDocuments(tables => selectUserRunningEntry(tables, assignee.id ?? ''));
@@ -32,9 +34,12 @@ export function TasksUnderWay({ assignee }: TasksUnderWayProps): ReactElement | 
     <View style={styles.list}>
       {tasks.slice(0, MAX_SHOWN_COUNT).map((task, index) => (
         // An index key lets a recycled card reuse its lines.
-        <View key={index} style={styles.line}>
-          <Pill label={columnsById.get(task.column_id)?.name ?? ''} style={styles.column} />
-          <Text variant="caption" numberOfLines={1} style={styles.title}>
+        <View key={index} style={isRow ? styles.line : styles.stackedLine}>
+          <Pill
+            label={columnsById.get(task.column_id)?.name ?? ''}
+            style={isRow && styles.column}
+          />
+          <Text variant="caption" numberOfLines={isRow ? 1 : 2} style={isRow && styles.title}>
             {task.title}
           </Text>
         </View>
@@ -49,6 +54,7 @@ export function TasksUnderWay({ assignee }: TasksUnderWayProps): ReactElement | 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedLine: { alignItems: 'flex-start' },
   column: { maxWidth: '40%' },
   title: { flex: 1 },
 });

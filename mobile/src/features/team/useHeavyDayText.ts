@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useDayFormat } from '../../store/useDayFormat';
 import { useToday } from '../../store/useToday';
 
-/** Names the first heavy day of the coming week, as "Heavy today" or "Heavy Thu", if there is one. */
+/** Names the first heavy day of the coming week, as "Heavy today" or "Heavy on Thu", if there is one. */
 export function useHeavyDayText(openTasks: Task[]): string | null {
   const today = useToday();
   const { formatDay } = useDayFormat();
@@ -17,5 +17,5 @@ export function useHeavyDayText(openTasks: Task[]): string | null {
   );
   const heavyDay = findHeavyDay(openTasks, days);
   if (!heavyDay) return null;
-  return `Heavy ${heavyDay === today ? 'today' : formatDay(heavyDay, 'weekdayShort')}`;
+  return heavyDay === today ? 'Heavy today' : `Heavy on ${formatDay(heavyDay, 'weekdayShort')}`;
 }

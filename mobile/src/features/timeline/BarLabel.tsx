@@ -15,7 +15,13 @@ export function BarLabel({ text, color, left }: BarLabelProps): ReactElement {
   return (
     <View style={styles.line}>
       <View style={[styles.indent, { width: Math.max(0, left) }]} />
-      <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.text}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
         {text}
       </Text>
     </View>

@@ -13,6 +13,9 @@ interface SheetHeaderProps {
   onClose(): void;
 }
 
+/** The header does not scroll, so it must leave room for the content. */
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.5 };
+
 /** A sheet's drag handle, title, optional action and Close button. */
 export function SheetHeader({ title, subtitle, action, onClose }: SheetHeaderProps): ReactElement {
   const styles = useStyles();
@@ -21,11 +24,11 @@ export function SheetHeader({ title, subtitle, action, onClose }: SheetHeaderPro
       <View style={styles.handle} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text role="heading" variant="heading" {...TEXT_LIMITS}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={2} style={styles.subtitle}>
+            <Text variant="caption" color="muted" {...TEXT_LIMITS} style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}

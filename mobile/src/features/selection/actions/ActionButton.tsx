@@ -41,5 +41,5 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.xxs, padding: spacing.xs },
+  content: { alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.xs },
 });

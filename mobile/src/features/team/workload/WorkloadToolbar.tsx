@@ -8,6 +8,8 @@ import { CardSegment } from '../../../ui/CardSegment';
 import { IconButton } from '../../../ui/IconButton';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
+import { useIsNarrow } from '../../../ui/useIsNarrow';
+import { GRID_MAX_FONT_SCALE } from './useGridLayout';
 
 const UNIT_OPTIONS = [
   { value: 'day', label: 'Days' },
@@ -29,6 +31,7 @@ interface WorkloadToolbarProps {
 /** The top of the workload card: pages through the dates, and switches between days and weeks. */
 export function WorkloadToolbar({ title, page, onChangePage }: WorkloadToolbarProps): ReactElement {
   const { unit, index } = page;
+  const isNarrow = useIsNarrow();
   return (
     <CardSegment isFirst style={styles.toolbar}>
       <View style={styles.pager}>
@@ -39,7 +42,13 @@ export function WorkloadToolbar({ title, page, onChangePage }: WorkloadToolbarPr
           disabled={index === 0}
           onPress={() => onChangePage({ unit, index: index - 1 })}
         />
-        <Text role="heading" variant="bodyStrong" align="center" style={styles.title}>
+        <Text
+          role="heading"
+          variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+          align="center"
+          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton
