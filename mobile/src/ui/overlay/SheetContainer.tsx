@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../createStyles';
 import { useLayout } from '../useLayout';
 import { IsInSheetContext } from './IsInSheetContext';
@@ -44,7 +44,9 @@ export function SheetContainer({
   const isOpen = useContext(IsOverlayOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
   const [isSwipedClosed, setIsSwipedClosed] = useState(false);
-  const snapPoints = useMemo(() => [height], [height]);
+  // The library does not follow a rotation that would put the sheet at the very top of its container.
+  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.xl;
+  const snapPoints = useMemo(() => [Math.min(height, maxHeight)], [height, maxHeight]);
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
@@ -73,7 +75,7 @@ export function SheetContainer({
       overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
-      topInset={insets.top + spacing.xl}
+      topInset={insets.top}
       animationConfigs={ANIMATION}
       onChange={handleIndexChange}
       handleComponent={null}
