@@ -64,6 +64,8 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     gap: spacing.xl,
     padding: spacing.xl,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
