@@ -81,6 +81,18 @@ test.describe('People lanes', { tag: '@people' }, () => {
     expect(await fetchTask()).toMatchObject({ title: 'Brief', assignee_ids: [jo.id, rui.id] });
   });
 
+  test('an empty first cell leads to all of the cards in another column', async ({ page }) => {
+    const { workspace, rui } = await openLanes(page);
+    await workspace.addTasks(
+      ['Logo', 'Menu'].map(title => ({ title, column: 'Review', assignee_ids: [rui.id] })),
+    );
+
+    await getButton(page, 'Review · 2').tap();
+
+    await expect(getCard(page, 'Logo')).toBeInViewport();
+    await expect(getCard(page, 'Menu')).toBeVisible();
+  });
+
   test("a tap on a card's avatars opens the assignee picker", async ({ page }) => {
     await openLanes(page);
 

@@ -7,7 +7,7 @@ import { usePermission } from '../../store/useWorkspace';
 import { ContentWidthContext } from '../../ui/useContentInsets';
 import { getTasksByColumn, selectTasksByColumn } from './boardSelectors';
 import { getColumnLayout, type ColumnLayout } from './layout/columnLayout';
-import { useCollapsedIds } from './layout/useCollapsedIds';
+import { useSavedIds } from './layout/useSavedIds';
 
 export interface Board {
   columns: Column[];
@@ -27,7 +27,7 @@ export function useBoard(projectId: string, tasks: Task[]): Board {
   const tasksByColumn = useDocuments(tables => getTasksByColumn(tasks, tables.columns));
   const allTasksByColumn = useDocuments(tables => selectTasksByColumn(tables, projectId));
   const canManageColumns = usePermission('manage_columns', projectId);
-  const [collapsedIds, toggleCollapsed] = useCollapsedIds(`board/${projectId}/collapsedColumns`);
+  const [collapsedIds, toggleCollapsed] = useSavedIds(`board/${projectId}/collapsedColumns`);
 
   const layout = useMemo(
     () => getColumnLayout(columns, viewportWidth, { collapsedIds, hasAddButton: canManageColumns }),

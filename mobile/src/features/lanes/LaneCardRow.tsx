@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../ui/createStyles';
 import { CARD_GAP, COLUMN_GAP, type ColumnSpan } from '../board/layout/columnLayout';
+import { CellFooter } from './CellFooter';
+import { ColumnShortcuts } from './ColumnShortcuts';
 import { LaneCardView } from './LaneCardView';
 import { countCardRows, type Lane } from './laneRows';
 
@@ -17,11 +19,9 @@ interface LaneCardRowProps {
 /** One card of each of a lane's cells. The rows of a lane join into one rounded panel per cell. */
 export function LaneCardRow({ lane, cardIndex, columns, spans }: LaneCardRowProps): ReactElement {
   const styles = useStyles();
-  const cellStyle = [
-    styles.cell,
-    cardIndex === 0 && styles.first,
-    cardIndex === countCardRows(lane) - 1 && styles.last,
-  ];
+  const isFirstRow = cardIndex === 0;
+  const isLastRow = cardIndex === countCardRows(lane) - 1;
+  const cellStyle = [styles.cell, isFirstRow && styles.first, isLastRow && styles.last];
   return (
     <View style={[styles.row, { paddingLeft: spans[0]?.start }]}>
       {spans.map(({ id, index, size }) => {
@@ -34,6 +34,10 @@ export function LaneCardRow({ lane, cardIndex, columns, spans }: LaneCardRowProp
             style={[cellStyle, { width: size - COLUMN_GAP }]}
           >
             {task && <LaneCardView task={task} assigneeId={lane.assigneeId} cellName={cellName} />}
+            {!task && isFirstRow && index === 0 && (
+              <ColumnShortcuts lane={lane} columns={columns} />
+            )}
+            {isLastRow && <CellFooter lane={lane} cellName={cellName} columnIndex={index} />}
           </View>
         );
       })}

@@ -35,7 +35,6 @@ export function LaneHeader({ lane, width, scrollOffset }: LaneHeaderProps): Reac
   return (
     <Animated.View style={[{ width }, animatedStyle]}>
       <Touchable
-        aria-label={`${name}, ${summary}`}
         aria-expanded={!isCollapsed}
         onPress={() => toggleCollapsed(lane.key)}
         style={styles.header}

@@ -1,5 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
+import { useStableCallback } from '../../ui/useStableCallback';
 import { useMoveActions } from '../board/cards/useMoveActions';
 import { useColumnScroll } from '../board/layout/useColumnScroll';
 import { DragArea } from '../drag/DragArea';
@@ -13,9 +15,9 @@ import { ColumnNames } from './ColumnNames';
 import { LaneActionsContext, LiftedCardContext, type LaneCard } from './laneContext';
 import { LaneHighlight } from './LaneHighlight';
 import { LaneList } from './LaneList';
-import type { Lane, LaneRow } from './laneRows';
+import { wouldHideCards, type Lane, type LaneRow } from './laneRows';
 import { useLanes } from './useLanes';
-import { useLaneTargets } from './useLaneTargets';
+import { useLaneTargets, type LaneTarget } from './useLaneTargets';
 import { useMoveToLane } from './useMoveToLane';
 
 /** A lane for each person across the board's columns. Dragging between lanes reassigns a card. */
@@ -33,12 +35,36 @@ export function LanesView({
   const { hoveredCell, ...dropResolver } = useLaneTargets(drag, { board, scroll, geometry, strip });
   const { runMoveAction, moveSheet } = useMoveActions(board);
   const moveToLane = useMoveToLane();
-  const { toggleCollapsed } = board;
+  const { toggleCollapsed, toggleCell } = board;
   const liftCard = drag.liftItem;
+  const scrollToColumn = useStableCallback((columnIndex: number) => {
+    const span = board.layout.spans[columnIndex];
+    if (span) scheduleOnUI(scroll.revealSpan, span);
+  });
   const actions = useMemo(
-    () => ({ isReadOnly, openTask: onOpenTask, liftCard, runMoveAction, toggleCollapsed }),
-    [isReadOnly, onOpenTask, liftCard, runMoveAction, toggleCollapsed],
+    () => ({
+      isReadOnly,
+      openTask: onOpenTask,
+      liftCard,
+      runMoveAction,
+      toggleCollapsed,
+      toggleCell,
+      scrollToColumn,
+    }),
+    [isReadOnly, onOpenTask, liftCard, runMoveAction, toggleCollapsed, toggleCell, scrollToColumn],
   );
+
+  function dropCard(card: LaneCard, target: LaneTarget): void {
+    const lane = board.lanes.find(({ assigneeId }) => assigneeId === target.assigneeId);
+    const columnIndex = board.columns.findIndex(({ id }) => id === target.columnId);
+    const taskCount = lane?.cells[columnIndex]?.length ?? 0;
+    // A card that changes its column goes to the top. Any other could land past the preview.
+    const keepsColumn = target.columnId === card.task.column_id;
+    if (lane && keepsColumn && wouldHideCards(lane, columnIndex, taskCount + 1)) {
+      toggleCell(lane.key, columnIndex);
+    }
+    moveToLane(card, target);
+  }
 
   return (
     <DragArea
@@ -46,7 +72,7 @@ export function LanesView({
       strip={strip}
       {...dropResolver}
       renderLifted={({ task }) => <TaskCard task={task} />}
-      onDrop={moveToLane}
+      onDrop={dropCard}
     >
       <ScrollView ref={scroll.scrollRef} {...scroll.scrollViewProps}>
         <View style={styles.content}>

@@ -16,6 +16,8 @@ interface LaneActions {
   liftCard: LiftItem<LaneCard>;
   runMoveAction(task: Task, actionName: string): void;
   toggleCollapsed(laneKey: string): void;
+  toggleCell(laneKey: string, columnIndex: number): void;
+  scrollToColumn(columnIndex: number): void;
 }
 
 export const [LaneActionsContext, useLaneActions] =

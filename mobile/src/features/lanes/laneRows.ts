@@ -1,10 +1,11 @@
 import type { Member } from '@tidelane/domain/model/member';
 import type { Task } from '@tidelane/domain/model/task';
 import { groupByAssignee, type AssigneeId } from '@tidelane/domain/team/groupByAssignee';
-import { range } from 'es-toolkit';
+import { at, range } from 'es-toolkit';
 
 /** A user id cannot contain "@". */
 const UNASSIGNED_KEY = '@unassigned';
+const MAX_PREVIEW_ROW_COUNT = 3;
 
 export interface Lane {
   key: string;
@@ -13,10 +14,21 @@ export interface Lane {
   name: string;
   /** The lane's tasks in each column, in board order. */
   cells: Task[][];
+  /** The number of cards that each cell shows while none is expanded. */
+  previewRowCount: number;
+  /** The column indexes of the cells that show all of their cards. */
+  expandedIndexes: number[];
   isCollapsed: boolean;
 }
 
-/** A lane is its header, then one row for each card of its fullest cell, so that rows recycle. */
+interface LaneOptions {
+  /** The indexes of the columns whose cells determine `previewRowCount`. */
+  previewColumnIndexes: number[];
+  collapsedKeys: readonly string[];
+  isCellExpanded(laneKey: string, columnIndex: number): boolean;
+}
+
+/** A lane is its header, then rows of one card from each cell, so that rows recycle. */
 export interface LaneRow {
   lane: Lane;
   /** The index, within each cell, of the row's cards. Null for the header. */
@@ -27,27 +39,41 @@ export interface LaneRow {
 export function listLanes(
   members: readonly Member[],
   columnTasks: readonly Task[][],
-  collapsedKeys: readonly string[],
+  { previewColumnIndexes, collapsedKeys, isCellExpanded }: LaneOptions,
 ): Lane[] {
   const memberIds = members.map(member => member.id);
   const columnGroups = columnTasks.map(tasks => groupByAssignee(tasks, memberIds));
   return [...members, undefined].map(member => {
     const assigneeId = member?.id ?? null;
     const key = assigneeId ?? UNASSIGNED_KEY;
+    const cells = columnGroups.map(tasksByAssignee => tasksByAssignee.get(assigneeId) ?? []);
+    const previewCells = at(cells, previewColumnIndexes);
     return {
       key,
       assigneeId,
       member,
       name: member?.display_name ?? 'Unassigned',
-      cells: columnGroups.map(tasksByAssignee => tasksByAssignee.get(assigneeId) ?? []),
+      cells,
+      previewRowCount: Math.min(countFullRows(previewCells), MAX_PREVIEW_ROW_COUNT),
+      expandedIndexes: range(cells.length).filter(index => isCellExpanded(key, index)),
       isCollapsed: collapsedKeys.includes(key),
     };
   });
 }
 
 /** An empty lane keeps one row, to take drops. */
-export function countCardRows({ cells, isCollapsed }: Lane): number {
-  return isCollapsed ? 0 : Math.max(1, ...cells.map(tasks => tasks.length));
+function countFullRows(cells: readonly Task[][]): number {
+  return Math.max(1, ...cells.map(tasks => tasks.length));
+}
+
+export function countCardRows(lane: Lane): number {
+  if (lane.isCollapsed) return 0;
+  return Math.max(lane.previewRowCount, countFullRows(at(lane.cells, lane.expandedIndexes)));
+}
+
+/** True when the cell at `columnIndex` would hide a card if it held `taskCount` of them. */
+export function wouldHideCards(lane: Lane, columnIndex: number, taskCount: number): boolean {
+  return !lane.expandedIndexes.includes(columnIndex) && taskCount > countCardRows(lane);
 }
 
 export function listLaneRows(lanes: readonly Lane[]): LaneRow[] {

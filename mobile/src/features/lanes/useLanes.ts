@@ -4,10 +4,13 @@ import { useContext, useMemo } from 'react';
 import { selectAssignableMembers, selectProjectColumns } from '../../store/selectors';
 import { useDocuments } from '../../store/useDocuments';
 import { ContentWidthContext } from '../../ui/useContentInsets';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { useStableCallback } from '../../ui/useStableCallback';
 import { getTasksByColumn } from '../board/boardSelectors';
 import { getColumnLayout, type ColumnLayout } from '../board/layout/columnLayout';
-import { useCollapsedIds } from '../board/layout/useCollapsedIds';
+import { useSavedIds } from '../board/layout/useSavedIds';
 import { listLanes, type Lane } from './laneRows';
+import { listPreviewColumnIndexes } from './listPreviewColumnIndexes';
 
 export interface LaneBoard {
   columns: Column[];
@@ -15,6 +18,7 @@ export interface LaneBoard {
   tasksByColumn: Map<string, Task[]>;
   lanes: Lane[];
   toggleCollapsed(laneKey: string): void;
+  toggleCell(laneKey: string, columnIndex: number): void;
 }
 
 /** Arranges the project's filtered `tasks` by assignee and by column. */
@@ -23,13 +27,31 @@ export function useLanes(projectId: string, tasks: Task[]): LaneBoard {
   const columns = useDocuments(tables => selectProjectColumns(tables, projectId));
   const members = useDocuments(selectAssignableMembers);
   const tasksByColumn = useDocuments(tables => getTasksByColumn(tasks, tables.columns));
-  const [collapsedKeys, toggleCollapsed] = useCollapsedIds(`board/${projectId}/collapsedLanes`);
+  const [collapsedKeys, toggleCollapsed] = useSavedIds(`board/${projectId}/collapsedLanes`);
+  const [expandedCellIds, toggleCellId] = useSavedIds(`board/${projectId}/expandedCells`);
+  const isCompact = !useIsLargeText();
 
-  const layout = useMemo(() => getColumnLayout(columns, viewportWidth), [columns, viewportWidth]);
+  const layout = useMemo(
+    () => getColumnLayout(columns, viewportWidth, { isCompact }),
+    [columns, isCompact, viewportWidth],
+  );
   const lanes = useMemo(() => {
     const columnTasks = columns.map(column => tasksByColumn.get(column.id) ?? []);
-    return listLanes(members, columnTasks, collapsedKeys);
-  }, [collapsedKeys, columns, members, tasksByColumn]);
+    const previewColumnIndexes = listPreviewColumnIndexes(columns, layout);
+    return listLanes(members, columnTasks, {
+      previewColumnIndexes,
+      collapsedKeys,
+      isCellExpanded: (laneKey, index) =>
+        expandedCellIds.includes(getCellId(laneKey, columns[index])),
+    });
+  }, [collapsedKeys, columns, expandedCellIds, layout, members, tasksByColumn]);
+  const toggleCell = useStableCallback((laneKey: string, columnIndex: number) =>
+    toggleCellId(getCellId(laneKey, columns[columnIndex])),
+  );
 
-  return { columns, layout, tasksByColumn, lanes, toggleCollapsed };
+  return { columns, layout, tasksByColumn, lanes, toggleCollapsed, toggleCell };
+}
+
+function getCellId(laneKey: string, column: Column | undefined): string {
+  return `${laneKey}/${column?.id}`;
 }

@@ -29,13 +29,15 @@ interface ColumnLayoutOptions {
   collapsedIds?: readonly string[];
   /** Reserves a narrow column after the last one. */
   hasAddButton?: boolean;
+  /** Gives scrolling columns their minimum width, so that more of the next one shows. */
+  isCompact?: boolean;
 }
 
 /** Fills `viewportWidth` when every column fits in it. */
 export function getColumnLayout(
   columns: readonly { id: string }[],
   viewportWidth: number,
-  { collapsedIds = [], hasAddButton = false }: ColumnLayoutOptions = {},
+  { collapsedIds = [], hasAddButton = false, isCompact = false }: ColumnLayoutOptions = {},
 ): ColumnLayout {
   const narrowSize = NARROW_COLUMN_WIDTH + COLUMN_GAP;
   const collapsedCount = columns.filter(({ id }) => collapsedIds.includes(id)).length;
@@ -43,8 +45,8 @@ export function getColumnLayout(
   const freeWidth = viewportWidth - BOARD_PADDING - endPadding - collapsedCount * narrowSize;
   const fillingWidth = freeWidth / (columns.length - collapsedCount) - COLUMN_GAP;
   const { share, min, max } = SCROLLING_WIDTH;
-  const width =
-    fillingWidth >= MIN_FILLING_WIDTH ? fillingWidth : clamp(viewportWidth * share, min, max);
+  const scrollingWidth = isCompact ? min : clamp(viewportWidth * share, min, max);
+  const width = fillingWidth >= MIN_FILLING_WIDTH ? fillingWidth : scrollingWidth;
 
   const spans: ColumnSpan[] = [];
   let start = BOARD_PADDING;

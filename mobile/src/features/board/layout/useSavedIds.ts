@@ -6,8 +6,8 @@ import { useStableCallback } from '../../../ui/useStableCallback';
 const idsSchema = z.array(z.string());
 const NO_IDS: string[] = [];
 
-/** Returns the ids that the user has collapsed on this device, and the function that toggles one. */
-export function useCollapsedIds(name: string): [string[], (id: string) => void] {
+/** Returns the ids that are saved under `name` on this device, and the function that toggles one. */
+export function useSavedIds(name: string): [string[], (id: string) => void] {
   const collapsedIds = useSavedValue(name, idsSchema) ?? NO_IDS;
   const toggleCollapsed = useStableCallback((id: string) =>
     setSavedValue(name, xor(collapsedIds, [id])),
