@@ -12,6 +12,7 @@ import { browserFileStore } from './device/browserFileStore';
 import { installBackButton } from './device/installBackButton';
 import { installConnectionEvents } from './device/installConnectionEvents';
 import { installMailbox } from './device/installMailbox';
+import { installModalNames } from './device/installModalNames';
 
 /** Defined in vite.config.ts. */
 declare const TIDELANE_PORT_BASE: number;
@@ -45,6 +46,7 @@ document.fonts.forEach(font => void font.load().catch(noop));
 installBackButton();
 installConnectionEvents();
 installMailbox(firebase.auth);
+installModalNames();
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');

@@ -15,7 +15,7 @@ interface ChipProps {
   isRemovable?: boolean;
   /** Defaults to `checkbox` when `isSelected` is given, and to `button` otherwise. */
   role?: 'button' | 'checkbox' | 'radio' | 'tab';
-  /** A `#RRGGBB` colour, shown as a dot. */
+  /** A `#RRGGBB` color, shown as a dot. */
   color?: string;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
@@ -43,7 +43,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={isRemovable ? `Remove ${label}` : label}
+      aria-label={isRemovable ? `Remove ${label}` : undefined}
       aria-checked={role === 'checkbox' || role === 'radio' ? Boolean(isSelected) : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       disabled={disabled}

@@ -8,11 +8,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface OptionContent {
-  /** Also the row's accessible name. */
+  /** The start of the row's accessible name. */
   label: string;
   description?: string;
   icon?: IconComponent;
-  /** A `#RRGGBB` colour, shown as a dot. */
+  /** A `#RRGGBB` color, shown as a dot. */
   color?: string;
   /** Rendered before the label, such as an avatar. */
   leading?: ReactNode;
@@ -42,10 +42,9 @@ export function OptionRow({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={description ? `${label}, ${description}` : label}
       aria-checked={role === 'menuitem' ? undefined : isSelected}
       accessibilityState={role === 'menuitem' ? { selected: isSelected } : undefined}
-      accessibilityHint={description}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

@@ -21,20 +21,6 @@ const CONTROL_SELECTOR = [
 /** react-native-web sets this attribute on each outermost `Text`. */
 const TEXT_SELECTOR = '[dir=auto]';
 
-/** Selectors of the elements that an axe rule misjudges in a phone app, by rule id. */
-const AXE_EXEMPTIONS: Record<string, string[]> = {
-  // The dropdown library's `Modal`. Only react-native-web gives it the dialog role.
-  'aria-dialog-name': ['[aria-modal]:not(#root *)'],
-  'label-content-name-mismatch': [
-    // An avatar's initials are a picture, not part of the label.
-    ':has(svg text)',
-    // The second line is the `accessibilityHint`, which react-native-web drops.
-    '[role=menuitem]',
-    // The name of a chart's bar spells out its abbreviations, such as "Mon" and "h".
-    '[aria-label^="Hours per"] button',
-  ],
-};
-
 const ROUNDING_TOLERANCE = 0.5;
 
 interface ElementMetrics {
@@ -75,16 +61,12 @@ function measureVisibleElements(page: Page): Promise<ElementMetrics[]> {
 
 async function listSeriousAxeViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  return page.evaluate(async exemptions => {
-    const { violations } = await window.axe.run({ reporter: 'no-passes', elementRef: true });
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ reporter: 'no-passes' });
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) =>
-        nodes
-          .filter(({ element }) => !exemptions[id]?.some(selector => element?.matches(selector)))
-          .map(({ html }) => `${id}: ${html}`),
-      );
-  }, AXE_EXEMPTIONS);
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  });
 }
 
 /** Describes each axe violation, unnamed control, small target and horizontal overflow. */

@@ -79,6 +79,7 @@ export async function goBack(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
 }
 
-export async function chooseMenuItem(page: Page, name: string): Promise<void> {
-  await page.getByRole('menuitem', { name, exact: true }).click();
+/** An item's accessible name is its label, then its description if it has one. */
+export async function chooseMenuItem(page: Page, label: string): Promise<void> {
+  await page.getByRole('menuitem', { name: new RegExp(`^${escapeRegExp(label)}(, |$)`) }).click();
 }

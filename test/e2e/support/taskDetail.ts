@@ -30,9 +30,9 @@ export function getFieldCard(page: Page): Locator {
   return page.getByRole('group', { name: 'Task fields' });
 }
 
-/** Finds the button whose accessible name is "<label>: <value>". */
+/** Finds the button whose accessible name is `label`, then the value. */
 export function getFieldRow(page: Page, label: FieldLabel): Locator {
-  return getButtonByPrefix(getFieldCard(page), `${label}: `);
+  return getButtonByPrefix(getFieldCard(page), label);
 }
 
 export async function openSection(page: Page, name: SectionName): Promise<void> {

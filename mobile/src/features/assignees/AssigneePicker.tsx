@@ -10,11 +10,10 @@ interface AssigneePickerProps {
   tasks: Task[];
   /** Called at each toggle, with the one assignee to add to or remove from all of `tasks`. */
   onChange(changes: TaskChanges): void;
-  /** The accessible name of the trigger. */
-  label?: string;
   /** Removes the trigger but keeps an open list, as when a card loses its last avatar. */
   isTriggerHidden?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** The trigger's content, which is also its accessible name. */
   children?: ReactNode;
 }
 
@@ -22,7 +21,6 @@ interface AssigneePickerProps {
 export function AssigneePicker({
   tasks,
   onChange,
-  label = 'Change assignees',
   isTriggerHidden = false,
   style,
   children,
@@ -44,7 +42,11 @@ export function AssigneePicker({
       openList();
     };
     return (
-      <Touchable aria-label={label} onPress={handlePress} style={styles.trigger}>
+      <Touchable
+        aria-label={children ? undefined : 'Change assignees'}
+        onPress={handlePress}
+        style={styles.trigger}
+      >
         {children}
       </Touchable>
     );

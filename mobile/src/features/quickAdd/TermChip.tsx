@@ -1,4 +1,5 @@
 import type { Term } from '@tidelane/domain/quickAdd/vocabulary';
+import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useDocuments } from '../../store/useDocuments';
 import { useUserLookup } from '../../store/useUserLookup';
@@ -20,6 +21,7 @@ export function TermChip({ term, ...chipProps }: TermChipProps): ReactElement | 
   switch (term.kind) {
     case 'assignee': {
       const user = getUser(term.id);
+      if (chipProps.isRemovable) return <Chip {...chipProps} label={user.name} icon={User} />;
       return <Chip {...chipProps} label={user.name} leading={<Avatar {...user} size={20} />} />;
     }
     case 'label': {

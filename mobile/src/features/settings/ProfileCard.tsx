@@ -7,6 +7,7 @@ import { useIsConnected } from '../../store/useIsConnected';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { createStyles } from '../../ui/createStyles';
+import { Graphic } from '../../ui/Graphic';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -28,15 +29,11 @@ export function ProfileCard({ profile }: ProfileCardProps): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        aria-label="Change photo"
-        disabled={!isConnected}
-        onPress={() => setOpenSheet('photo')}
-      >
+      <Touchable disabled={!isConnected} onPress={() => setOpenSheet('photo')}>
         <Avatar userId={id} name={display_name} photoUrl={avatar_url} size={56} />
-        <View style={styles.cameraBadge}>
+        <Graphic label="Change photo" style={styles.cameraBadge}>
           <Icon icon={Camera} size="xs" color="onBrand" />
-        </View>
+        </Graphic>
       </Touchable>
       <View style={styles.text}>
         <Text variant="heading">{display_name}</Text>

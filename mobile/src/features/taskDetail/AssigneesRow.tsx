@@ -1,14 +1,13 @@
 import { getFirstName } from '@tidelane/domain/profile/getFirstName';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useUserLookup } from '../../store/useUserLookup';
 import { AvatarStack } from '../../ui/AvatarStack';
 import { AssigneePicker } from '../assignees/AssigneePicker';
 import { FieldRow } from '../tasks/FieldRow';
 import type { TaskSectionProps } from '../tasks/taskProps';
 import { useTaskEditor } from './useTaskEditor';
-
-const PLACEHOLDER = 'Unassigned';
 
 /** The Assignees row of the field card. Several assignees are listed by their first names. */
 export function AssigneesRow({ task, isReadOnly }: TaskSectionProps): ReactElement {
@@ -21,17 +20,19 @@ export function AssigneesRow({ task, isReadOnly }: TaskSectionProps): ReactEleme
       icon={Users}
       label="Assignees"
       value={names}
-      placeholder={PLACEHOLDER}
-      leading={<AvatarStack users={users} />}
+      placeholder="Unassigned"
+      leading={
+        users.length > 0 && (
+          <View aria-hidden>
+            <AvatarStack users={users} />
+          </View>
+        )
+      }
     />
   );
   if (isReadOnly) return row;
   return (
-    <AssigneePicker
-      tasks={[task]}
-      label={`Assignees: ${names || PLACEHOLDER}`}
-      onChange={saveChanges}
-    >
+    <AssigneePicker tasks={[task]} onChange={saveChanges}>
       {row}
     </AssigneePicker>
   );

@@ -4,6 +4,7 @@ import { isOpen, isOverdue } from '@tidelane/domain/tasks/progress';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../store/useToday';
+import { Graphic } from '../../ui/Graphic';
 import { useDatesLabel } from '../calendar/useDatesLabel';
 import { Draggable } from '../drag/Draggable';
 import type { LiftItem } from '../drag/useDrag';
@@ -39,18 +40,17 @@ export const TimelineRow = memo(function TimelineRow({
   return (
     <Draggable
       testID={`timeline-row:${task.title}`}
-      aria-label={`${title}, ${describeDates(task)}, ${status}`}
       onPress={() => onPress(task)}
       onLift={isReadOnly || !edges ? undefined : view => onLift(task, view)}
       style={rowStyles.row}
     >
       <BarLabel text={title} color={isLate ? 'danger' : titleColor} left={edges?.left ?? 0} />
       {edges && (
-        <View style={rowStyles.track}>
+        <Graphic label={`${describeDates(task)}, ${status}`} style={rowStyles.track}>
           <View style={[rowStyles.bar, getBarFrame(edges, axis)]}>
             <TaskBar task={task} edges={edges} axis={axis} hasHandles={!isReadOnly} />
           </View>
-        </View>
+        </Graphic>
       )}
     </Draggable>
   );

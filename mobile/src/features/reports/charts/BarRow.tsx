@@ -2,6 +2,7 @@ import { spacing } from '@tidelane/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { Graphic } from '../../../ui/Graphic';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { useBarColors } from './useBarColors';
@@ -14,7 +15,7 @@ export interface BarRowContent {
   /** The part of `value` that is drawn in the accent color. */
   emphasizedValue: number;
   valueText: string;
-  /** Follows `label` in the accessible name. */
+  /** Follows `label` and `valueText` in the accessible name. */
   description: string;
   onPress(): void;
 }
@@ -39,11 +40,7 @@ export function BarRow({ row, maxValue }: BarRowProps): ReactElement {
     />
   );
   return (
-    <Touchable
-      aria-label={`${row.label}: ${row.description}`}
-      onPress={() => row.onPress()}
-      style={styles.row}
-    >
+    <Touchable onPress={() => row.onPress()} style={styles.row}>
       {row.leading}
       <View style={styles.content}>
         <View style={styles.row}>
@@ -52,11 +49,13 @@ export function BarRow({ row, maxValue }: BarRowProps): ReactElement {
           </Text>
           <Text variant="bodyStrong">{row.valueText}</Text>
         </View>
-        <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
-          {renderBar(maxValue, colors.track)}
-          {row.value > row.emphasizedValue && renderBar(row.value, colors.muted)}
-          {renderBar(row.emphasizedValue, colors.emphasized)}
-        </Svg>
+        <Graphic label={row.description}>
+          <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
+            {renderBar(maxValue, colors.track)}
+            {row.value > row.emphasizedValue && renderBar(row.value, colors.muted)}
+            {renderBar(row.emphasizedValue, colors.emphasized)}
+          </Svg>
+        </Graphic>
       </View>
     </Touchable>
   );

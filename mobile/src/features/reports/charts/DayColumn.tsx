@@ -7,7 +7,7 @@ import { useDayFormat } from '../../../store/useDayFormat';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { useHoursFormat } from '../../time/useHoursFormat';
-import { describeTime } from './describeTime';
+import { describeBillableTime } from './describeBillableTime';
 import { useBarColors } from './useBarColors';
 
 interface DayColumnProps {
@@ -31,6 +31,7 @@ export function DayColumn({ time, maxSeconds, width, onPress }: DayColumnProps):
   const formatHours = useHoursFormat();
   const { formatDay } = useDayFormat();
   const { key: day, total_sec, billable_sec } = time;
+  const dateParts = [formatDay(day, 'weekdayShort'), formatDay(day, 'dayMonth')];
 
   function renderBar(seconds: number, fill: string): ReactElement {
     const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * seconds) / maxSeconds);
@@ -51,10 +52,18 @@ export function DayColumn({ time, maxSeconds, width, onPress }: DayColumnProps):
   );
   return (
     <Touchable
-      aria-label={`${formatDay(day, 'weekdayDayMonth')}: ${describeTime(time, formatHours)}`}
+      aria-label={`${dateParts.join(' ')}: ${formatHours(total_sec)} hours, ${describeBillableTime(time, formatHours)}`}
       onPress={() => onPress()}
       style={[styles.column, { width }]}
     >
+      <Text {...LABEL_PROPS} color="muted">
+        {dateParts.join('\n')}
+      </Text>
+      <Svg aria-hidden width={BAR_WIDTH} height={MAX_BAR_HEIGHT}>
+        {total_sec === 0 && renderBar(0, colors.track)}
+        {total_sec > billable_sec && renderBar(total_sec, colors.muted)}
+        {billable_sec > 0 && renderBar(billable_sec, colors.emphasized)}
+      </Svg>
       <Text
         {...LABEL_PROPS}
         color={total_sec > 0 ? 'default' : 'muted'}
@@ -62,16 +71,11 @@ export function DayColumn({ time, maxSeconds, width, onPress }: DayColumnProps):
       >
         {formatHours(total_sec)}
       </Text>
-      <Svg aria-hidden width={BAR_WIDTH} height={MAX_BAR_HEIGHT}>
-        {total_sec === 0 && renderBar(0, colors.track)}
-        {total_sec > billable_sec && renderBar(total_sec, colors.muted)}
-        {billable_sec > 0 && renderBar(billable_sec, colors.emphasized)}
-      </Svg>
-      <Text {...LABEL_PROPS} color="muted">
-        {`${formatDay(day, 'weekdayShort')}\n${formatDay(day, 'dayMonth')}`}
-      </Text>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ column: { alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  // The date comes first in the reading order and last on the screen.
+  column: { flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.xs },
+});

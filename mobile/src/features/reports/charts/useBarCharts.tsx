@@ -1,4 +1,3 @@
-import { formatCount } from '@tidelane/domain/formatCount';
 import { NO_CLIENT, type ReportFilter } from '@tidelane/domain/reports/reportFilter';
 import { narrowSelection } from '@tidelane/domain/reports/reportProtocol';
 import type { TimeGroup } from '@tidelane/domain/time/loggedTime';
@@ -14,7 +13,7 @@ import { useHoursFormat } from '../../time/useHoursFormat';
 import type { ReportSectionProps } from '../reportProps';
 import type { BarChartProps } from './BarChart';
 import type { BarRowContent } from './BarRow';
-import { describeTime } from './describeTime';
+import { describeBillableTime } from './describeBillableTime';
 
 /** Turns a report into the rows of its four bar charts. */
 export function useBarCharts({ report, selection }: ReportSectionProps): BarChartProps[] {
@@ -37,7 +36,7 @@ export function useBarCharts({ report, selection }: ReportSectionProps): BarChar
       value: group.total_sec,
       emphasizedValue: group.billable_sec,
       valueText: `${formatHours(group.total_sec)} h`,
-      description: describeTime(group, formatHours),
+      description: describeBillableTime(group, formatHours),
       onPress: () =>
         navigation.navigate('ReportDetail', {
           kind: 'entries',
@@ -69,7 +68,7 @@ export function useBarCharts({ report, selection }: ReportSectionProps): BarChar
     value: count,
     emphasizedValue: count,
     valueText: String(count),
-    description: `${formatCount(count, 'task')} completed`,
+    description: 'completed',
     onPress: () =>
       navigation.navigate('ReportDetail', {
         kind: 'completedTasks',

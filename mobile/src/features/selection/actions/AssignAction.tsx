@@ -16,11 +16,7 @@ export function AssignAction({ tasks }: SelectionActionProps): ReactElement {
 
   const message = `Changed the assignees of ${formatCount(tasks.length, 'card')}`;
   return (
-    <AssigneePicker
-      label={CONTENT.label}
-      tasks={tasks}
-      onChange={changes => updateTasks(tasks, changes, message)}
-    >
+    <AssigneePicker tasks={tasks} onChange={changes => updateTasks(tasks, changes, message)}>
       <ActionContent {...CONTENT} />
     </AssigneePicker>
   );
