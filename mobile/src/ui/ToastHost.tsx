@@ -8,6 +8,7 @@ import { useTopOverlayId } from './overlay/overlayStore';
 import { dismissToast, useToastStore } from './showToast';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useBottomBarHeight } from './useToastClearance';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -19,6 +20,7 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
+  const barHeight = useBottomBarHeight();
   const hasOpenOverlay = useTopOverlayId() !== undefined;
   const toast = useToastStore(state => state.toast);
 
@@ -33,7 +35,9 @@ export function ToastHost(): ReactElement | null {
   const { message, action } = toast;
   const position = hasOpenOverlay
     ? { top: insets.top + spacing.md }
-    : { bottom: Math.max(insets.bottom + TAB_BAR_CLEARANCE, keyboardHeight) + spacing.sm };
+    : {
+        bottom: Math.max(insets.bottom + TAB_BAR_CLEARANCE, barHeight, keyboardHeight) + spacing.sm,
+      };
 
   function runAction(): void {
     dismissToast();

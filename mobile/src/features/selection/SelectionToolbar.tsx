@@ -5,6 +5,7 @@ import { Button } from '../../ui/Button';
 import { createStyles } from '../../ui/createStyles';
 import { Text } from '../../ui/Text';
 import { useIsNarrow } from '../../ui/useIsNarrow';
+import { useToastClearance } from '../../ui/useToastClearance';
 import { ArchiveAction } from './actions/ArchiveAction';
 import { AssignAction } from './actions/AssignAction';
 import { CategoryAction } from './actions/CategoryAction';
@@ -35,11 +36,13 @@ export function SelectionToolbar({ projectId }: SelectionToolbarProps): ReactEle
   const insets = useSafeAreaInsets();
   const tasks = useSelectedTasks(projectId);
   const isNarrow = useIsNarrow();
+  const handleLayout = useToastClearance();
 
   return (
     <View
       role="toolbar"
       aria-label="Selected cards"
+      onLayout={handleLayout}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View style={styles.content}>
