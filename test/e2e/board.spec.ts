@@ -138,6 +138,7 @@ test.describe('columns', { tag: '@drag' }, () => {
     await getButton(page, 'Add column').click();
     await getField(page, 'Column name').fill('Review');
     await getButton(page, 'Create column').click();
+    await expect(getColumnHeaders(page)).toContainText(['To Do', 'In Progress', 'Review', 'Done']);
 
     const pointer = await liftItem(page, getColumn(page, 'Review').getByRole('heading'));
     await pointer.moveTo(getColumn(page, 'In Progress').getByRole('heading'));

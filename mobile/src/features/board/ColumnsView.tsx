@@ -79,7 +79,12 @@ export function ColumnsView({
             </ColumnFrame>
           ))}
           {board.canManageColumns && (
-            <AddColumnButton projectId={projectId} scrollRef={scroll.scrollRef} />
+            <AddColumnButton
+              projectId={projectId}
+              columns={board.columns}
+              layout={board.layout}
+              scrollRef={scroll.scrollRef}
+            />
           )}
         </ScrollView>
       </CardDragArea>
