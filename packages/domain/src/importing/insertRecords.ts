@@ -13,6 +13,7 @@ import { getOccurrenceDay } from '../recurrence/getNextSchedule';
 import { insertSubtask } from '../subtasks/insertSubtask';
 import { insertTask } from '../tasks/insertTask';
 import type { TaskKey } from '../tasks/taskScope';
+import { getCompletionInstant } from './getCompletionInstant';
 import { createLabelIdLookup } from './importLabels';
 import type { ImportRecord, TaskRecord } from './importSchemas';
 
@@ -110,7 +111,9 @@ function createTaskInserter(
 
 /** Keeps work that was finished earlier out of the report of the import's day. */
 function backdateCompletion(context: WriteContext, task: Task, record: TaskRecord): void {
-  if (task.completed_at === null || record.completed_at === null) return;
-  const completed_at = Math.min(task.completed_at, record.completed_at);
+  const deadlineInstant = record.due_date ? getCompletionInstant(record.due_date) : null;
+  const sourceInstant = record.completed_at ?? deadlineInstant;
+  if (task.completed_at === null || sourceInstant === null) return;
+  const completed_at = Math.min(task.completed_at, sourceInstant);
   context.transaction.update('tasks', task, { completed_at });
 }

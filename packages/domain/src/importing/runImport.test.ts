@@ -6,9 +6,30 @@ import { MemoryImporter } from '../../test/MemoryImporter';
 
 async function importRows(rows) {
   const importer = new MemoryImporter();
+  importer.board.now = Date.parse('2027-01-01');
   await importer.importContent(Papa.unparse(rows));
   return importer;
 }
+
+describe('the completion of a done row', () => {
+  test('is on its past deadline when the row has no completion date', async () => {
+    const importer = await importRows([{ Title: 'A', Status: 'Done', Deadline: '2020-03-04' }]);
+    expect(importer.listTasks()[0].completed_at).toBe(Date.parse('2020-03-04T12:00Z'));
+  });
+
+  test('is on its completion date when the row has both', async () => {
+    const importer = await importRows([
+      { Title: 'A', Deadline: '2020-03-04', Completed: '2020-03-09' },
+    ]);
+    expect(importer.listTasks()[0].completed_at).toBe(Date.parse('2020-03-09T12:00Z'));
+  });
+
+  test('is at the import when its deadline is in the future', async () => {
+    const importer = await importRows([{ Title: 'A', Status: 'Done', Deadline: '2090-03-04' }]);
+    const [task] = importer.listTasks();
+    expect(task.completed_at).toBe(task.created_at);
+  });
+});
 
 describe('values over a limit lose nothing', () => {
   test('a long title is whole in the description', async () => {

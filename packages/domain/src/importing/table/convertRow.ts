@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
-import moment from 'moment';
 import type { Instant } from '../../model/base';
 import type { Priority } from '../../model/task';
+import { getCompletionInstant } from '../getCompletionInstant';
 import { SOURCE_TASK_DEFAULTS, type SourceTask } from '../SourceBoard';
 import { parseSubtasks } from '../subtaskText';
 import { findFrequency, findPriority, findYesOrNo, isDoneStatus } from '../vocabulary';
@@ -80,9 +80,7 @@ function parsePriority({ text }: Cell): Priority | undefined {
 
 function parseCompletion(cell: Cell): Completion | undefined {
   const day = getCellDay(cell);
-  // Noon is on the same calendar day in nearly every time zone.
-  if (day)
-    return { isCompleted: true, completed_at: Math.max(moment.utc(day).hour(12).valueOf(), 1) };
+  if (day) return { isCompleted: true, completed_at: getCompletionInstant(day) };
   const answer = isDoneStatus(cell.text) ? 'yes' : findYesOrNo(cell.text)?.meaning;
   return answer && { isCompleted: answer === 'yes', completed_at: null };
 }
