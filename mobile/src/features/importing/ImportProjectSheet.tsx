@@ -1,10 +1,12 @@
 import { shortenText } from '@tidelane/domain/importing/draft/fitText';
 import { LIMITS } from '@tidelane/domain/limits';
 import { projectFieldsSchema, type ProjectFields } from '@tidelane/domain/projects/insertProject';
-import { palette } from '@tidelane/theme';
 import type { ReactElement } from 'react';
+import { selectActiveProjects } from '../../store/selectors';
+import { useDocuments } from '../../store/useDocuments';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { suggestColor } from '../../ui/suggestColor';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { ProjectFormFields } from '../projects/ProjectFormFields';
 
@@ -20,12 +22,13 @@ export function ImportProjectSheet({
   onSubmit,
   onClose,
 }: ImportProjectSheetProps): ReactElement {
+  const projects = useDocuments(selectActiveProjects);
   const form = useSchemaForm({
     schema: projectFieldsSchema,
     defaultValues: {
       name: shortenText(defaultName, LIMITS.nameLength),
       client_name: '',
-      color: palette[0].hex,
+      color: suggestColor(projects),
     },
   });
   const submitForm = form.handleSubmit(project => onSubmit(project));

@@ -12,10 +12,10 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ColorPicker } from '../../ui/ColorPicker';
 import { FormTextField } from '../../ui/FormTextField';
 import { Sheet } from '../../ui/Sheet';
+import { suggestColor } from '../../ui/suggestColor';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { DeleteLabelButton } from './DeleteLabelButton';
 import { selectLabelList } from './labelSelectors';
-import { suggestColor } from './suggestColor';
 
 interface LabelFormSheetProps {
   collection: LabelCollection;

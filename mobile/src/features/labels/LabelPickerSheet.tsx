@@ -13,9 +13,9 @@ import { Button } from '../../ui/Button';
 import { OptionRow } from '../../ui/OptionRow';
 import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
+import { suggestColor } from '../../ui/suggestColor';
 import { Text } from '../../ui/Text';
 import { searchLabels } from './searchLabels';
-import { suggestColor } from './suggestColor';
 
 /** A sheet does not recycle its rows, so further labels are reached by searching. */
 const MAX_ROW_COUNT = 50;

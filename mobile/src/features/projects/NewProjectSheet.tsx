@@ -1,12 +1,13 @@
 import { projectFieldsSchema } from '@tidelane/domain/projects/insertProject';
-import { palette } from '@tidelane/theme';
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAppNavigation } from '../../store/routes';
+import { selectActiveProjects } from '../../store/selectors';
 import { useCommands } from '../../store/useCommands';
 import { useDocuments } from '../../store/useDocuments';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { suggestColor } from '../../ui/suggestColor';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { ImportButton } from './ImportButton';
 import { ProjectFormFields } from './ProjectFormFields';
@@ -20,14 +21,14 @@ interface NewProjectSheetProps {
 export function NewProjectSheet({ onClose }: NewProjectSheetProps): ReactElement {
   const navigation = useAppNavigation();
   const { dispatch } = useCommands();
-  const projectCount = useDocuments(tables => tables.projects.size);
+  const projects = useDocuments(selectActiveProjects);
   const [source, setSource] = useState<ProjectSource>({ projectId: null, includesTasks: false });
   const form = useSchemaForm({
     schema: projectFieldsSchema,
     defaultValues: {
       name: '',
       client_name: '',
-      color: palette[projectCount % palette.length]?.hex,
+      color: suggestColor(projects),
     },
   });
 
