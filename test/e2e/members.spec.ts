@@ -120,6 +120,17 @@ test.describe('members', { tag: '@people' }, () => {
     ).toBeVisible();
   });
 
+  test('the last admin is told why they cannot leave before any confirmation', async ({ page }) => {
+    const workspace = await createTestWorkspace();
+    await workspace.addMember('member');
+    await openWorkspace(page, workspace);
+    await openFromMore(page, 'Members');
+
+    await getButton(page, 'Leave workspace').click();
+
+    await expect(page.getByRole('status')).toContainText('Workspace needs an admin');
+  });
+
   test('a viewer leaves the workspace', async ({ page }) => {
     const workspace = await createTestWorkspace();
     await openMembers(page, workspace, await workspace.addMember('viewer'));

@@ -64,11 +64,11 @@ export function MemberList({ invitations = [], onSelect }: MemberListProps): Rea
         <EmptyState icon={SearchX} title="Nobody matches" message="Try another name or email." />
       }
       footer={
-        membership && (
+        membership && members.length > 1 ? (
           <Card padding="rows">
             <RemoveMemberButton member={membership} />
           </Card>
-        )
+        ) : undefined
       }
     />
   );

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '@tidelane/domain/formatCount';
+import { LAST_ADMIN_MESSAGE } from '@tidelane/domain/members/releaseAdminRole';
 import type { Member } from '@tidelane/domain/model/member';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
+import { selectMembers } from '../../store/selectors';
 import { showErrorToast, useCommands } from '../../store/useCommands';
 import { useDocuments } from '../../store/useDocuments';
 import { useUserId } from '../../store/useSession';
@@ -22,6 +24,9 @@ export function RemoveMemberButton({ member }: RemoveMemberButtonProps): ReactEl
   const { execute } = useCommands();
   const isSelf = useUserId() === member.id;
   const openCount = useDocuments(tables => selectAssignedTasks(tables, member.id).length);
+  const hasOtherAdmin = useDocuments(tables =>
+    selectMembers(tables).some(({ id, role }) => id !== member.id && role === 'admin'),
+  );
   const removal = useMutation({ mutationFn: endMembership, onError: showErrorToast });
 
   async function endMembership(): Promise<void> {
@@ -31,6 +36,9 @@ export function RemoveMemberButton({ member }: RemoveMemberButtonProps): ReactEl
   }
 
   async function confirmRemoval(): Promise<void> {
+    if (!hasOtherAdmin) {
+      return showToast({ message: `${LAST_ADMIN_MESSAGE}. Make someone else an admin first.` });
+    }
     const taskLoss =
       openCount > 0 ? ` and be taken off ${formatCount(openCount, 'open task')}` : '';
     const isConfirmed = await confirmAction({

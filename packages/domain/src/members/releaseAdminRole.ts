@@ -5,7 +5,7 @@ import type { Member } from '../model/member';
 import { requireWorkspace } from '../workspaces/requireWorkspace';
 import { queryAdmins } from './memberQueries';
 
-const LAST_ADMIN_MESSAGE = 'Workspace needs an admin';
+export const LAST_ADMIN_MESSAGE = 'Workspace needs an admin';
 
 /** Refuses when `admin` is the last one. Ownership passes to the longest-standing other admin. */
 export function releaseAdminRole(context: WriteContext, admin: Member): void {
