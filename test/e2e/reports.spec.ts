@@ -135,6 +135,7 @@ test.describe('reports', { tag: '@time' }, () => {
     await addTimeEntries(workspace, [{ task: harborTask, day: '2025-01-01', minutes: 14 * 60 }]);
     await openReports(page, workspace);
 
+    await expect(getButtonByPrefix(page, '1 entry to review')).toBeInViewport();
     await getButtonByPrefix(page, '1 entry to review').click();
     await getButton(page, 'Accept').click();
 

@@ -10,13 +10,14 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenScrollView } from '../../ui/ScreenScrollView';
 import { useCurrentWeek } from '../time/useCurrentWeek';
+import { ClientSummaryLink } from './ClientSummaryLink';
 import { ExportButton } from './ExportButton';
 import { RangeChips } from './RangeChips';
 import { ReportCharts } from './ReportCharts';
 import { ReportFilterChips } from './ReportFilterChips';
-import { ReportLinks } from './ReportLinks';
 import { ReportTiles } from './ReportTiles';
 import { RequestState } from './RequestState';
+import { ReviewLink } from './ReviewLink';
 import { useReportInvalidation, useReportQuery } from './useReportQuery';
 
 /** The workspace's hours and completed work over a date range. */
@@ -54,6 +55,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
           <RangeChips range={range} onChange={setRange} />
           <ReportFilterChips filter={filter} onChange={setFilter} />
         </View>
+        <ReviewLink />
         {report ? (
           <>
             {request.isError && (
@@ -65,7 +67,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
             )}
             <ReportTiles report={report} selection={selection} />
             <ReportCharts report={report} selection={selection} />
-            <ReportLinks selection={selection} />
+            <ClientSummaryLink selection={selection} />
           </>
         ) : (
           <RequestState request={request} />
