@@ -162,6 +162,20 @@ test.describe('time tracking', { tag: '@time' }, () => {
     await expect.poll(fetchEntries).toMatchObject([{ ended_at: expect.any(Number) }]);
   });
 
+  test('a timer left running overnight is corrected right after it stops', async ({ page }) => {
+    const { workspace, taskA, fetchEntries } = await createFixture();
+    await addRunningTimer(workspace, workspace.admin, taskA, Date.now() - 16 * HOUR_MS);
+    await openBoard(page, workspace);
+    await page.getByRole('img', { name: /^Timer running/ }).waitFor();
+    await getButton(page, 'Stop the running timer').click();
+
+    await getButton(page, 'Correct').click();
+    await getButton(page, '2h').click();
+    await getButton(page, 'Save').click();
+
+    await expect.poll(fetchEntries).toMatchObject([{ duration_sec: 7200 }]);
+  });
+
   test('deleting a project states its logged time', async ({ page }) => {
     const { workspace, taskA, today } = await createFixture();
     await addTimeEntries(workspace, [

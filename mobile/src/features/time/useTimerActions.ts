@@ -9,6 +9,7 @@ import { v4 as createUuid } from 'uuid';
 import { useCommands } from '../../store/useCommands';
 import { useSession } from '../../store/useSession';
 import { showToast } from '../../ui/showToast';
+import { openCorrection } from './entries/correctionStore';
 import { selectRunningTimer } from './timerSelectors';
 
 interface TimerActions {
@@ -37,8 +38,14 @@ export function useTimerActions(): TimerActions {
     const { workspace_id, project_id, entry_id } = timer;
     if (!dispatch('timer.stop', { project_id, entry_id }, { workspaceId: workspace_id })) return;
     const seconds = getElapsedSeconds(timer.started_at, Date.now());
-    const suffix = exceedsReviewThreshold(seconds) ? ', flagged for review' : '';
-    showToast({ message: `Logged ${formatDuration(seconds)}${suffix}` });
+    const message = `Logged ${formatDuration(seconds)}`;
+    if (!exceedsReviewThreshold(seconds)) return showToast({ message });
+    // The local copy lacks the entry of a timer in another workspace.
+    const entry = tables.getState().time_entries.get(entry_id);
+    showToast({
+      message: `${message}, flagged for review`,
+      action: entry && { label: 'Correct', onPress: () => openCorrection(entry) },
+    });
   }
 
   return { startTimer, stopTimer };
