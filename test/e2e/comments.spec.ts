@@ -1,7 +1,17 @@
+import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { addComments, createTestTask } from '../../dev/data/taskContent';
+import { createTestWorkspace } from '../../dev/data/testWorkspace';
 import { expect, test } from './support/fixtures';
-import { chooseMenuItem, getButton, getField } from './support/navigation';
+import {
+  chooseMenuItem,
+  getButton,
+  getButtonByPrefix,
+  getField,
+  signIn,
+} from './support/navigation';
+import { getBell } from './support/notifications';
 import { openTestTask } from './support/taskContent';
 import { closeTask, openSection, openTask } from './support/taskDetail';
 
@@ -35,6 +45,24 @@ test.describe('comments', { tag: '@inside' }, () => {
     await chooseMenuItem(page, 'Delete');
     await getButton(page, 'Delete comment').click();
     await expect(receivedComment).toBeHidden();
+  });
+
+  test("a comment's notification opens the task at that comment", async ({ page }) => {
+    const workspace = await createTestWorkspace();
+    const jo = await workspace.addMember('member', { name: 'Jo Silva' });
+    const [task] = await workspace.addTasks([{ title: 'Brief', description: 'Line\n'.repeat(30) }]);
+    await jo.execute(workspace.id, 'comment.create', {
+      ...getTaskReference(task),
+      comment_id: randomUUID(),
+      body: 'Draft is ready',
+    });
+    await signIn(page, workspace.admin);
+    await getBell(page).click();
+
+    await getButtonByPrefix(page, 'Jo Silva commented').click();
+
+    await expect(page.getByRole('article')).toBeInViewport();
+    await expect(page.getByRole('tab', { name: 'Comments' })).toBeInViewport({ ratio: 1 });
   });
 
   test('a draft survives leaving the task, and waits when it is sent offline', async ({

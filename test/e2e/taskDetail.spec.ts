@@ -130,7 +130,7 @@ test.describe('Task fields', { tag: '@fields' }, () => {
       0,
     );
     await getButton(page, 'Task menu').click();
-    await expect(page.getByRole('menuitem')).toHaveText(['Share link']);
+    await expect(page.getByRole('menuitem')).toHaveText(['Open board', 'Share link']);
   });
 });
 

@@ -12,6 +12,7 @@ import {
   openTab,
   openWorkspace,
 } from './support/navigation';
+import { chooseTaskAction } from './support/taskDetail';
 
 /** No task is dated within a day of a group's boundary, so that midnight changes no count. */
 async function createTeam() {
@@ -84,6 +85,17 @@ test.describe('who is doing what', { tag: '@people' }, () => {
     await getCheckbox(page, 'Complete Sitemap').click();
     await pollTask(workspace, 'Sitemap').toMatchObject({ completed_at: expect.any(Number) });
     await pollTask(workspace, 'Emails').toMatchObject({ completed_at: null });
+  });
+
+  test('a task opened from My work leads to its board', async ({ page }) => {
+    const { workspace } = await createTeam();
+    await openWorkspace(page, workspace);
+    await openTab(page, 'My work');
+    await getButtonByPrefix(page, 'Emails').click();
+
+    await chooseTaskAction(page, 'Open board');
+
+    await expect(getCard(page, 'Posters')).toBeVisible();
   });
 
   test('My work reschedules a task to before its start, with Undo', async ({ page }) => {

@@ -13,6 +13,11 @@ export interface TaskParams extends ProjectParams {
   taskId: string;
 }
 
+export interface TaskDetailParams extends TaskParams {
+  /** Opens the task scrolled to this section. */
+  section?: 'Comments';
+}
+
 export type TabRoutes = {
   Projects: undefined;
   MyWork: undefined;
@@ -33,7 +38,7 @@ export type StackRoutes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Board: ProjectParams;
-  Task: TaskParams;
+  Task: TaskDetailParams;
   Archive: ProjectParams;
   Search: undefined;
   DueTasks: { kind: 'overdue' | 'thisWeek' };

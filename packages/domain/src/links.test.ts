@@ -10,6 +10,7 @@ test.each([
   [getMyWorkLink(workspaceId), { kind: 'myWork', workspaceId }],
   [getBoardLink(workspaceId, projectId), { kind: 'board', workspaceId, projectId }],
   [taskLink, { kind: 'task', workspaceId, projectId, taskId }],
+  [`${taskLink}/comments`, { kind: 'task', workspaceId, projectId, taskId, section: 'Comments' }],
 ])('parses %s', (link, expected) => {
   expect(parseLink(link)).toEqual(expected);
 });
@@ -18,7 +19,7 @@ test.each([
   ['an empty string', ''],
   ['another scheme', taskLink.replace('tidelane', 'https')],
   ['a truncated id', taskLink.slice(0, -4)],
-  ['an extra path segment', `${taskLink}/comments`],
+  ['an extra path segment', `${taskLink}/files`],
 ])('returns null for %s', (_name, link) => {
   expect(parseLink(link)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import type { LinkTarget } from '@tidelane/domain/links';
+import { pick } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '../../store/routes';
@@ -46,6 +47,6 @@ function navigateToTarget(
     case 'board':
       return navigation.navigate('Board', { projectId: target.projectId });
     case 'task':
-      return navigation.navigate('Task', { projectId: target.projectId, taskId: target.taskId });
+      return navigation.navigate('Task', pick(target, ['projectId', 'taskId', 'section']));
   }
 }

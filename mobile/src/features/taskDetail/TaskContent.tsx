@@ -1,7 +1,9 @@
 import type { Task } from '@tidelane/domain/model/task';
 import { spacing } from '@tidelane/theme';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { TaskDetailParams } from '../../store/routes';
 import { usePermission } from '../../store/useWorkspace';
 import { FormScrollView } from '../../ui/FormScrollView';
 import { TaskTimerButton } from '../time/TaskTimerButton';
@@ -13,17 +15,18 @@ import { FieldCard } from './FieldCard';
 import { TaskSections } from './TaskSections';
 import { TitleField } from './TitleField';
 
-interface TaskContentProps {
+interface TaskContentProps extends Pick<TaskDetailParams, 'section'> {
   task: Task;
 }
 
 /** Task detail below its header. */
-export function TaskContent({ task }: TaskContentProps): ReactElement {
+export function TaskContent({ task, section }: TaskContentProps): ReactElement {
   const isReadOnly = !usePermission('edit_tasks', task.project_id) || task.archived;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <>
       <ConflictNotice task={task} />
-      <FormScrollView contentContainerStyle={styles.content}>
+      <FormScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <ArchivedNotice task={task} />
         <View>
           <TitleField task={task} isReadOnly={isReadOnly} />
@@ -34,7 +37,13 @@ export function TaskContent({ task }: TaskContentProps): ReactElement {
         </View>
         <FieldCard task={task} isReadOnly={isReadOnly} />
         <DescriptionCard task={task} isReadOnly={isReadOnly} />
-        <TaskSections task={task} isReadOnly={isReadOnly} />
+        <TaskSections
+          key={section}
+          task={task}
+          isReadOnly={isReadOnly}
+          startsAtComments={section === 'Comments'}
+          onScrollRequest={y => scrollRef.current?.scrollTo({ y, animated: false })}
+        />
       </FormScrollView>
     </>
   );

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import type { TaskParams } from '../../store/routes';
+import type { TaskDetailParams } from '../../store/routes';
 import { useDocuments } from '../../store/useDocuments';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
@@ -15,14 +15,19 @@ import { TaskContent } from './TaskContent';
 import { TaskMenuButton } from './TaskMenuButton';
 import { useTask } from './useTask';
 
-interface TaskDetailProps extends TaskParams {
+interface TaskDetailProps extends TaskDetailParams {
   onClose(): void;
   /** A pane has a Close button in place of Back. */
   isPane?: boolean;
 }
 
 /** Task detail with its header: a whole screen, or a pane beside the board. */
-export function TaskDetail({ onClose, isPane = false, ...params }: TaskDetailProps): ReactElement {
+export function TaskDetail({
+  onClose,
+  isPane = false,
+  section,
+  ...params
+}: TaskDetailProps): ReactElement {
   const state = useTask(params);
   const projectName = useDocuments(tables => tables.projects.get(params.projectId)?.name);
   const Container = isPane ? Pane : Screen;
@@ -33,7 +38,9 @@ export function TaskDetail({ onClose, isPane = false, ...params }: TaskDetailPro
       onBack={isPane ? undefined : onClose}
       actions={
         <>
-          {state.status === 'ready' && <TaskMenuButton task={state.task} onRemove={onClose} />}
+          {state.status === 'ready' && (
+            <TaskMenuButton task={state.task} isPane={isPane} onRemove={onClose} />
+          )}
           {isPane && <IconButton icon={X} label="Close task" onPress={onClose} />}
         </>
       }
@@ -42,7 +49,9 @@ export function TaskDetail({ onClose, isPane = false, ...params }: TaskDetailPro
 
   return (
     <Container header={header}>
-      {state.status === 'ready' && <TaskContent key={state.task.id} task={state.task} />}
+      {state.status === 'ready' && (
+        <TaskContent key={state.task.id} task={state.task} section={section} />
+      )}
       {state.status === 'loading' && (
         <ScreenScrollView>
           <LoadingState />

@@ -1,6 +1,6 @@
 import { spacing } from '@tidelane/theme';
-import { useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { ActivitySection } from '../activity/ActivitySection';
@@ -24,13 +24,32 @@ type SectionName = keyof typeof SECTIONS;
 
 const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 
+interface TaskSectionsProps extends TaskSectionProps {
+  startsAtComments: boolean;
+  /** Asks the parent's scroll view to scroll to the offset `y`. */
+  onScrollRequest(y: number): void;
+}
+
 /** The section chips and the selected section. Only that section is mounted and listening. */
-export function TaskSections(props: TaskSectionProps): ReactElement {
-  const [selectedName, setSelectedName] = useState<SectionName>('Subtasks');
+export function TaskSections({
+  startsAtComments,
+  onScrollRequest,
+  ...props
+}: TaskSectionsProps): ReactElement {
+  const [selectedName, setSelectedName] = useState<SectionName>(
+    startsAtComments ? 'Comments' : 'Subtasks',
+  );
+  const isScrollPending = useRef(startsAtComments);
   const Section = SECTIONS[selectedName];
+
+  function scrollIntoViewOnce({ nativeEvent }: LayoutChangeEvent): void {
+    if (isScrollPending.current) onScrollRequest(nativeEvent.layout.y);
+    isScrollPending.current = false;
+  }
+
   return (
-    <>
-      <ChipRow layout="scroll" role="tablist" label="Task sections">
+    <View onLayout={scrollIntoViewOnce} style={styles.container}>
+      <ChipRow layout="scroll" role="tablist" label="Task sections" startsAtEnd={startsAtComments}>
         {SECTION_NAMES.map(name => (
           <Chip
             key={name}
@@ -44,11 +63,12 @@ export function TaskSections(props: TaskSectionProps): ReactElement {
       <View style={styles.section}>
         <Section {...props} />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
   // The minimum height limits how far the chips jump when a shorter section is chosen.
   section: { gap: spacing.sm, minHeight: 320 },
 });
