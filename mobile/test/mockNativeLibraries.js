@@ -22,6 +22,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
+  read: jest.fn(),
   readFile: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -31,6 +32,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,

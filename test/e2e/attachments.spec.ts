@@ -70,6 +70,22 @@ test.describe('attachments', { tag: '@inside' }, () => {
     await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 2048);
   });
 
+  test('a 30 MB image picked as a document is compressed to fit the limit', async ({ page }) => {
+    const { workspace } = await createTestTask();
+    await openTestTask(page, workspace, 'Attachments');
+    const photo = await createPhoto(page, 'scan.jpg');
+    const filePath = test.info().outputPath(photo.name);
+    // A decoder ignores the padding after the end of a JPEG.
+    await writeFile(filePath, Buffer.concat([photo.buffer], 30 * 1024 * 1024));
+
+    await (await openFileChooser(page, 'Document')).setFiles(filePath);
+
+    await expect.poll(() => workspace.fetchAll('attachments')).toHaveLength(1);
+    const [attachment] = await workspace.fetchAll('attachments');
+    expect(attachment).toMatchObject({ file_name: 'scan.jpg', mime: 'image/jpeg' });
+    expect(attachment?.size_bytes).toBeLessThan(photo.buffer.length / 2);
+  });
+
   test('a file that the store does not have says that it could not be loaded', async ({ page }) => {
     const { workspace, task } = await createTestTask();
     await addMissingAttachment(workspace, task, 'lost.png');

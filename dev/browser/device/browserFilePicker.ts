@@ -1,8 +1,11 @@
 import type { FilePicker, LocalFile } from '../../../mobile/src/services/FilePicker';
+import {
+  JPEG_QUALITY,
+  limitImageSize,
+  MAX_IMAGE_DIMENSION,
+} from '../../../mobile/src/services/imageCompression';
 import { createDomElement } from './createDomElement';
 import { fetchBlob } from './fetchBlob';
-
-const IMAGE_QUALITY = 0.8;
 
 function promptForFile(accept: string): Promise<File | null> {
   const input = createDomElement('input', { type: 'file', accept, hidden: true });
@@ -14,14 +17,12 @@ function promptForFile(accept: string): Promise<File | null> {
   }).finally(() => input.remove());
 }
 
-async function downscaleImage(image: Blob, maxDimension: number): Promise<Blob> {
+async function downscaleImage(image: Blob, maxDimension: number, type: string): Promise<Blob> {
   const bitmap = await createImageBitmap(image);
-  const scale = Math.min(1, maxDimension / Math.max(bitmap.width, bitmap.height));
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
+  const { width, height } = limitImageSize(bitmap, maxDimension);
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
-  return canvas.convertToBlob({ type: image.type, quality: IMAGE_QUALITY });
+  return canvas.convertToBlob({ type, quality: JPEG_QUALITY });
 }
 
 function createLocalFile(name: string, content: Blob): LocalFile {
@@ -37,12 +38,25 @@ function createLocalFile(name: string, content: Blob): LocalFile {
 export const browserFilePicker: FilePicker = {
   async pickImage({ maxDimension }) {
     const file = await promptForFile('image/*');
-    return file && createLocalFile(file.name, await downscaleImage(file, maxDimension));
+    if (!file) return null;
+    const content = maxDimension ? await downscaleImage(file, maxDimension, file.type) : file;
+    return createLocalFile(file.name, content);
   },
 
   async pickDocument() {
     const file = await promptForFile('*/*');
     return file && createLocalFile(file.name, file);
+  },
+
+  async encodeImage(file, format) {
+    const image = await fetchBlob(file.uri);
+    const content = await downscaleImage(image, MAX_IMAGE_DIMENSION, `image/${format}`);
+    return createLocalFile(file.name, content);
+  },
+
+  async readHeader(file, byteCount) {
+    const blob = await fetchBlob(file.uri);
+    return new TextDecoder('latin1').decode(await blob.slice(0, byteCount).arrayBuffer());
   },
 
   async readBytes(file) {

@@ -4,13 +4,14 @@ import { version as appVersion } from '../../package.json';
 import type { DeviceServices, GoogleSignIn } from '../services/DeviceServices';
 import { createLocalNotifications } from './createLocalNotifications';
 import { DialogDatePicker } from './DialogDatePicker';
+import { encodeImage } from './encodeImage';
 import { getRegion } from './getRegion';
 import { hideSplashScreen } from './hideSplashScreen';
 import { InlineDatePicker } from './InlineDatePicker';
 import { pickDocument } from './pickDocument';
 import { pickImage } from './pickImage';
 import { playHaptic } from './playHaptic';
-import { readBytes, readDataUrl } from './readFile';
+import { readBytes, readDataUrl, readHeader } from './readFile';
 import { sharing } from './sharing';
 import { SheetTextInput } from './SheetTextInput';
 import { listenForUrls } from './listenForUrls';
@@ -20,7 +21,7 @@ export function createDeviceServices(googleSignIn: GoogleSignIn): DeviceServices
   return {
     appVersion,
     googleSignIn,
-    filePicker: { pickImage, pickDocument, readBytes, readDataUrl },
+    filePicker: { pickImage, pickDocument, encodeImage, readHeader, readBytes, readDataUrl },
     sharing,
     notifications: createLocalNotifications(),
     DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,

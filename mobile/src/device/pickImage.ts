@@ -1,7 +1,6 @@
 import { launchCamera, launchImageLibrary, type Asset } from 'react-native-image-picker';
 import type { ImageOptions, LocalFile } from '../services/FilePicker';
-
-const JPEG_QUALITY = 0.8;
+import { JPEG_QUALITY } from '../services/imageCompression';
 
 function convertAssetToFile({ uri, fileName, type, fileSize }: Asset): LocalFile {
   if (!uri || !fileName || !type || fileSize === undefined) {
@@ -16,9 +15,7 @@ export async function pickImage({ source, maxDimension }: ImageOptions): Promise
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   const { assets, didCancel, errorCode, errorMessage } = await launchPicker({
     mediaType: 'photo',
-    maxWidth: maxDimension,
-    maxHeight: maxDimension,
-    quality: JPEG_QUALITY,
+    ...(maxDimension && { maxWidth: maxDimension, maxHeight: maxDimension, quality: JPEG_QUALITY }),
     // Converts HEIC photos to JPEG, which every device can display.
     assetRepresentationMode: 'compatible',
   });

@@ -1,5 +1,5 @@
-import { readFile } from '@dr.pogodin/react-native-fs';
-import { readBytes, readDataUrl } from './readFile';
+import { read, readFile } from '@dr.pogodin/react-native-fs';
+import { readBytes, readDataUrl, readHeader } from './readFile';
 
 const file = { uri: 'file:///tmp/logo.png', name: 'logo.png', mime: 'image/png', sizeBytes: 3 };
 
@@ -13,6 +13,13 @@ test('reads binary content', async () => {
 
 test('reads a data URL', async () => {
   await expect(readDataUrl(file)).resolves.toBe('data:image/png;base64,AID/');
+});
+
+test('reads a header without the rest of the file', async () => {
+  read.mockResolvedValueOnce('\x89PNG');
+
+  await expect(readHeader(file, 4)).resolves.toBe('\x89PNG');
+  expect(read).toHaveBeenCalledWith('/tmp/logo.png', 4, 0, 'ascii');
 });
 
 test('percent-decodes a file URI', async () => {

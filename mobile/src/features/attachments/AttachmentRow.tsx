@@ -11,7 +11,8 @@ import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { AttachmentMenuButton } from './AttachmentMenuButton';
 import { FileTile } from './FileTile';
-import { getFileAppearance, isViewableImage } from './fileTypes';
+import { getFileAppearance } from './fileTypes';
+import { isViewableImage } from './isViewableImage';
 import { useAttachmentFile } from './useAttachmentFile';
 
 interface AttachmentRowProps {

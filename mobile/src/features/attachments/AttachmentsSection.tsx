@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { LoadingState } from '../shell/LoadingState';
 import type { TaskSectionProps } from '../tasks/taskProps';
 import { AttachmentRow } from './AttachmentRow';
-import { isViewableImage } from './fileTypes';
+import { isViewableImage } from './isViewableImage';
 import { ImageViewer } from './ImageViewer';
 import { UploadPanel } from './UploadPanel';
 

@@ -10,18 +10,17 @@ import { useStore } from 'zustand';
 import { useServices } from '../../services/AppServices';
 import type { FilePicker, LocalFile } from '../../services/FilePicker';
 import type { FileStore } from '../../services/FileStore';
+import { MAX_IMAGE_DIMENSION } from '../../services/imageCompression';
 import { getErrorMessage } from '../../store/useCommands';
 import { useIsOnline } from '../../store/useSession';
 import type { IconComponent } from '../../ui/Icon';
 import { InlineNotice } from '../../ui/InlineNotice';
 import { showToast } from '../../ui/showToast';
+import { compressImage } from './compressImage';
 import { SourceButton } from './SourceButton';
 import type { Upload } from './Uploader';
 import { UploadRow } from './UploadRow';
 import { useUploader } from './useUploader';
-
-/** The longest side of an uploaded photo, in pixels. */
-const MAX_IMAGE_DIMENSION = 2048;
 
 interface FileSource {
   label: string;
@@ -41,13 +40,20 @@ const FILE_SOURCES: FileSource[] = [
   {
     label: 'Photos',
     icon: Images,
-    pickFile: picker => picker.pickImage({ source: 'library', maxDimension: MAX_IMAGE_DIMENSION }),
+    async pickFile(picker) {
+      // On Android the picker's own compression would encode a GIF or a WebP image as JPEG.
+      const file = await picker.pickImage({ source: 'library' });
+      return file && compressImage(picker, file);
+    },
     failureMessage: 'Could not read that photo. Choose another one.',
   },
   {
     label: 'Document',
     icon: FileUp,
-    pickFile: picker => picker.pickDocument(),
+    async pickFile(picker) {
+      const file = await picker.pickDocument();
+      return file && compressImage(picker, file);
+    },
     failureMessage: 'Could not read that document. Choose another one.',
   },
 ];

@@ -27,8 +27,3 @@ export function getFileAppearance(mime: string): FileAppearance {
     APPEARANCES.find(([pattern]) => pattern.test(mime))?.[1] ?? { icon: File, tone: 'neutral' }
   );
 }
-
-/** Whether `Image` displays `mime` on both iOS and Android. */
-export function isViewableImage(mime: string): boolean {
-  return /^image\/(jpeg|png|gif|webp|bmp)$/.test(mime);
-}
