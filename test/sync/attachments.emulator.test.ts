@@ -1,30 +1,50 @@
 import { getStorageKey } from '@tidelane/domain/attachments/attachmentRules';
-import { LIMITS } from '@tidelane/domain/limits';
+import type { CommandPayload } from '@tidelane/domain/commands/registry';
+import { queryByWorkspace } from '@tidelane/domain/data/scopeQueries';
+import { LIMITS, RETENTION_MS } from '@tidelane/domain/limits';
+import { noop } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { createTestTask } from '../../dev/data/taskContent';
 import { createTestDevice, disposeTestDevices } from '../../dev/data/testDevice';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
 import { pollUntil } from '../../dev/process/pollUntil';
-import { subscribeToFileCleanup } from '../../mobile/src/features/attachments/fileCleanup';
+import { FileCleaner } from '../../mobile/src/features/attachments/FileCleaner';
 import { Uploader } from '../../mobile/src/features/attachments/Uploader';
 import type { UploadFile } from '../../mobile/src/services/FileStore';
 
 const FILE = { uri: 'file:///brief.pdf', name: 'brief.pdf', mime: 'application/pdf', sizeBytes: 9 };
+
+const HOUR_MS = 3_600_000;
 
 afterEach(disposeTestDevices);
 
 describe('on a device', () => {
   async function createUploader() {
     const { workspace, task, reference } = await createTestTask();
-    const device = await createTestDevice(workspace.admin, workspace.id);
+    const faults = { isReplyLost: false };
+    const device = await createTestDevice(workspace.admin, workspace.id, {
+      wrapTransport: transport => async request => {
+        const response = await transport(request);
+        if (faults.isReplyLost) throw new Error('Connection reset');
+        return response;
+      },
+    });
     const storedKeys = new Set<string>();
     const fileStore = {
       upload: jest.fn(async (file: UploadFile) => void storedKeys.add(file.key)),
       getUrl: jest.fn(),
-      remove: async (key: string) => void storedKeys.delete(key),
+      remove: jest.fn(async (key: string) => void storedKeys.delete(key)),
     };
-    subscribeToFileCleanup(device.session, fileStore);
-    const uploader = new Uploader(device.session, fileStore);
+    const createCleaner = () =>
+      new FileCleaner({
+        session: device.session,
+        fileStore,
+        firestore: device.firebase.firestore,
+        storage: device.storage,
+        getTime: () => Date.now() + device.clockOffsetMs,
+      });
+    const cleaner = createCleaner();
+    const uploader = new Uploader(device.session, fileStore, cleaner);
     const fetchAttachments = () =>
       device.commands.waitUntilSent().then(() => workspace.fetchAll('attachments'));
     return {
@@ -34,6 +54,9 @@ describe('on a device', () => {
       device,
       fileStore,
       storedKeys,
+      faults,
+      cleaner,
+      createCleaner,
       uploader,
       fetchAttachments,
     };
@@ -81,7 +104,7 @@ describe('on a device', () => {
     const { task, uploader, storedKeys, fetchAttachments } = await createUploader();
     const upload = uploader.createUpload(task, FILE);
     const completion = uploader.runUpload(upload);
-    uploader.discardUpload(upload.id);
+    await uploader.cancelUpload(upload.id);
     await completion;
     expect(await fetchAttachments()).toEqual([]);
     expect(storedKeys.size).toBe(0);
@@ -100,7 +123,116 @@ describe('on a device', () => {
     const { task, reference, device, uploader, storedKeys } = await createUploader();
     await uploader.runUpload(uploader.createUpload(task, FILE));
     await device.commands.execute('task.delete', reference);
+    await pollUntil(async () => storedKeys.size === 0);
+  });
+
+  test('the file of an upload that a crash interrupted is removed after the restart', async () => {
+    const { task, device, uploader, fileStore, storedKeys, createCleaner } = await createUploader();
+    fileStore.upload.mockImplementationOnce(file => new Promise(() => storedKeys.add(file.key)));
+    void uploader.runUpload(uploader.createUpload(task, FILE));
+    await pollUntil(async () => storedKeys.size === 1);
+
+    await device.crashAndRestart();
+    await createCleaner().sweepFiles();
     expect(storedKeys.size).toBe(0);
+  });
+
+  test('a removal that a crash interrupted is finished after the restart', async () => {
+    const { task, reference, device, uploader, fileStore, storedKeys, createCleaner } =
+      await createUploader();
+    await uploader.runUpload(uploader.createUpload(task, FILE));
+    fileStore.remove.mockReturnValueOnce(new Promise(noop));
+    await device.commands.execute('task.delete', reference);
+    await pollUntil(async () => fileStore.remove.mock.calls.length === 1);
+
+    await device.crashAndRestart();
+    await createCleaner().sweepFiles();
+    expect(storedKeys.size).toBe(0);
+  });
+
+  test('a sweep keeps the file of a running upload', async () => {
+    const { task, uploader, fileStore, storedKeys, cleaner } = await createUploader();
+    fileStore.upload.mockImplementationOnce(async file => {
+      storedKeys.add(file.key);
+      await cleaner.sweepFiles();
+    });
+    await uploader.runUpload(uploader.createUpload(task, FILE));
+    expect(storedKeys.size).toBe(1);
+  });
+
+  test('a sweep keeps the file of a command that is queued across a restart', async () => {
+    const { task, device, uploader, storedKeys, createCleaner } = await createUploader();
+    device.commands.sender.setEnabled(false);
+    await uploader.runUpload(uploader.createUpload(task, FILE));
+
+    await device.restart({ isOnline: false });
+    device.commands.sender.stop();
+    device.session.setOnline(true);
+    device.clockOffsetMs = HOUR_MS;
+    await createCleaner().sweepFiles();
+    expect(storedKeys.size).toBe(1);
+  });
+
+  test('a sweep removes the file of a discarded command only once it cannot arrive', async () => {
+    const { task, device, uploader, storedKeys, cleaner } = await createUploader();
+    device.commands.sender.setEnabled(false);
+    await uploader.runUpload(uploader.createUpload(task, FILE));
+    device.session.outbox.discardEntries(device.session.outbox.listPending());
+    await cleaner.sweepFiles();
+    expect(storedKeys.size).toBe(1);
+
+    device.clockOffsetMs = HOUR_MS;
+    await cleaner.sweepFiles();
+    expect(storedKeys.size).toBe(0);
+  });
+
+  test('a command that is refused as a repeat after 90 days keeps its file', async () => {
+    const { workspace, task, device, uploader, storedKeys, cleaner } = await createUploader();
+    device.commands.sender.setEnabled(false);
+    await uploader.runUpload(uploader.createUpload(task, FILE));
+    // Under another command id, the attachment exists as it does once its receipt has expired.
+    const payload = device.session.outbox.listPending()[0]!.command.payload;
+    await workspace.admin.execute(
+      workspace.id,
+      'attachment.create',
+      payload as CommandPayload<'attachment.create'>,
+    );
+
+    device.clockOffsetMs = RETENTION_MS;
+    device.commands.sender.setEnabled(true);
+    await device.commands.waitUntilSent();
+    await cleaner.sweepFiles();
+    expect(storedKeys.size).toBe(1);
+  });
+
+  describe('after the reply to an applied command is lost', () => {
+    async function loseReply() {
+      const context = await createUploader();
+      const { workspace, task, device, uploader, faults } = context;
+      const upload = uploader.createUpload(task, FILE);
+      device.session.closeWorkspace();
+      faults.isReplyLost = true;
+      await expect(uploader.runUpload(upload)).rejects.toThrow('Connection reset');
+      faults.isReplyLost = false;
+      await device.openWorkspace(workspace.id);
+      device.session.watchQuery(queryByWorkspace('attachments', workspace.id));
+      await device.waitForTables(tables => tables.attachments.size === 1);
+      return { ...context, upload };
+    }
+
+    test('Retry keeps the file', async () => {
+      const { uploader, upload, storedKeys } = await loseReply();
+      await uploader.runUpload(upload);
+      expect(storedKeys.size).toBe(1);
+    });
+
+    test('Cancel keeps the file', async () => {
+      const { device, uploader, upload, storedKeys, cleaner } = await loseReply();
+      await uploader.cancelUpload(upload.id);
+      device.clockOffsetMs = HOUR_MS;
+      await cleaner.sweepFiles();
+      expect(storedKeys.size).toBe(1);
+    });
   });
 });
 

@@ -57,11 +57,11 @@ export class Session {
   readonly commands: CommandDispatcher;
   readonly memberships: MembershipList;
   readonly profileWatch: WatchHandle;
+  isStopped = false;
 
   private readonly client: CommandClient;
   private readonly accountCopy: SavedCopy;
   private readonly accountWatches: WatchRegistry;
-  private isStopped = false;
 
   constructor(private readonly options: SessionOptions) {
     const { account, firestore, transport, storage, getTime } = options;

@@ -12,15 +12,15 @@ import type { FilePicker, LocalFile } from '../../services/FilePicker';
 import type { FileStore } from '../../services/FileStore';
 import { MAX_IMAGE_DIMENSION } from '../../services/imageCompression';
 import { getErrorMessage } from '../../store/useCommands';
-import { useIsOnline } from '../../store/useSession';
+import { useIsOnline, useSession } from '../../store/useSession';
 import type { IconComponent } from '../../ui/Icon';
 import { InlineNotice } from '../../ui/InlineNotice';
 import { showToast } from '../../ui/showToast';
 import { compressImage } from './compressImage';
+import { getSessionFiles } from './getSessionFiles';
 import { SourceButton } from './SourceButton';
 import type { Upload } from './Uploader';
 import { UploadRow } from './UploadRow';
-import { useUploader } from './useUploader';
 
 interface FileSource {
   label: string;
@@ -65,16 +65,16 @@ interface UploadPanelProps {
 
 /** The three ways to attach a file, and the task's running and failed uploads. */
 export function UploadPanel({ task, fileStore }: UploadPanelProps): ReactElement {
-  const { filePicker } = useServices().device;
+  const { device, firebase } = useServices();
   const isOnline = useIsOnline();
-  const uploader = useUploader(fileStore);
+  const { uploader } = getSessionFiles(useSession(), firebase.firestore, fileStore);
   const { uploads } = useStore(uploader.store);
   const [notice, setNotice] = useState<{ title?: string; message: string }>();
 
   async function attachFile(source: FileSource): Promise<void> {
     setNotice(undefined);
     const file = await source
-      .pickFile(filePicker)
+      .pickFile(device.filePicker)
       .catch(() => setNotice({ message: source.failureMessage }));
     if (!file) return;
     try {
@@ -119,7 +119,7 @@ export function UploadPanel({ task, fileStore }: UploadPanelProps): ReactElement
             key={upload.id}
             upload={upload}
             onRetry={() => runUpload(upload)}
-            onDiscard={() => uploader.discardUpload(upload.id)}
+            onDiscard={() => void uploader.cancelUpload(upload.id)}
           />
         ))}
     </>

@@ -11,7 +11,7 @@ import {
 } from 'firebase/auth';
 import { useServices } from '../../services/AppServices';
 import { showToast } from '../../ui/showToast';
-import { removeFiles } from '../attachments/fileCleanup';
+import { removeFiles } from '../attachments/removeFiles';
 import { useEndSession } from '../auth/useEndSession';
 
 const FILE_REMOVAL_TIMEOUT_MS = 15_000;
