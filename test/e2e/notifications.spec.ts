@@ -15,6 +15,7 @@ import {
   submitSignIn,
 } from './support/navigation';
 import { allowPush, assignNewTask, getBell, getPushBanner } from './support/notifications';
+import { restartOffline } from './support/offline';
 import { expectOpenTask, getFieldRow, openTask } from './support/taskDetail';
 
 let workspace: TestWorkspace;
@@ -104,6 +105,20 @@ test.describe('notifications', { tag: '@notify' }, () => {
 
       await expect.poll(() => countUnread(jo)).toBe(0);
       await expect(getButton(page, 'Mark all read')).toBeHidden();
+    });
+
+    test('read marks made offline survive a restart', async ({ page, context }) => {
+      await expect(getButton(page, 'Show older')).toBeVisible();
+      await context.setOffline(true);
+      await getButton(page, 'Mark all read').click();
+
+      await restartOffline(page);
+      await getBell(page).click();
+      await expect(getVisibleText(page, /^Task 1$/)).toBeVisible();
+      await expect(getButton(page, 'Mark all read')).toBeHidden();
+
+      await context.setOffline(false);
+      await expect.poll(() => countUnread(jo)).toBe(0);
     });
 
     test('Show older loads the next page', async ({ page }) => {

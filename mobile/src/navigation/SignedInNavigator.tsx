@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useFileCleanup } from '../features/attachments/useFileCleanup';
 import { useProfileCreation } from '../features/auth/useProfileCreation';
 import { LinkHandler } from '../features/links/LinkHandler';
+import { useOlderReadMarks } from '../features/notifications/useOlderReadMarks';
 import { usePushNotifications } from '../features/notifications/usePushNotifications';
 import { useTimeZoneSync } from '../features/settings/useTimeZoneSync';
 import { SyncBanner } from '../features/sync/SyncBanner';
@@ -30,6 +31,7 @@ export function SignedInNavigator(): ReactElement {
   useRefusalToasts();
   useFileCleanup();
   usePushNotifications();
+  useOlderReadMarks();
   // An Undo or a confirmation must not outlive the workspace or session that it would write to.
   useEffect(() => dismissActionToast, [workspaceId]);
   useEffect(() => () => resolveConfirmation(false), [workspaceId]);

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useSession } from './useSession';
 
-/** Whether a direct write reaches Firestore. It holds other writes in memory, until the app exits. */
+/** Whether the device has a network and Firestore's listeners are connected. */
 export function useIsConnected(): boolean {
   return useStore(useSession().state, state => state.isOnline && state.isLinkUp);
 }

@@ -40,6 +40,7 @@ export class DocumentStore {
   private readonly confirmedListeners = new Set<ConfirmedListener>();
   private readonly staleCollections = new Set<Collection>();
   private pendingWrites: Write[] = [];
+  private pendingOwnerWrites: Write[] = [];
   private workspaceId: string | null = null;
 
   getConfirmed<C extends Collection>(collection: C): ReadonlyMap<string, Documents[C]> {
@@ -89,10 +90,15 @@ export class DocumentStore {
   }
 
   setPendingWrites(writes: Write[]): void {
-    [...this.pendingWrites, ...writes].forEach(write =>
-      this.staleCollections.add(write.collection),
-    );
+    this.markStale([...this.pendingWrites, ...writes]);
     this.pendingWrites = writes;
+    this.publishTables();
+  }
+
+  /** Like `setPendingWrites`, for the writes that the user makes without a command. */
+  setPendingOwnerWrites(writes: Write[]): void {
+    this.markStale([...this.pendingOwnerWrites, ...writes]);
+    this.pendingOwnerWrites = writes;
     this.publishTables();
   }
 
@@ -127,6 +133,10 @@ export class DocumentStore {
     return key.workspace_id === this.workspaceId || !WORKSPACE_COLLECTIONS.includes(collection);
   }
 
+  private markStale(writes: Write[]): void {
+    writes.forEach(write => this.staleCollections.add(write.collection));
+  }
+
   private markChanged(collection: Collection, ids: string[]): void {
     this.staleCollections.add(collection);
     this.confirmedListeners.forEach(listener => listener(collection, ids));
@@ -143,7 +153,7 @@ export class DocumentStore {
 
   private buildTable(collection: Collection): Table {
     const table = new Map(this.confirmed[collection]);
-    const writes = this.pendingWrites.filter(
+    const writes = [...this.pendingWrites, ...this.pendingOwnerWrites].filter(
       write => write.collection === collection && this.isInScope(write),
     );
     for (const write of writes) {

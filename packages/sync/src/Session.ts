@@ -11,7 +11,9 @@ import { DocumentStore } from './DocumentStore';
 import { MembershipList } from './MembershipList';
 import { Outbox } from './outbox/Outbox';
 import { OutboxStorage } from './outbox/OutboxStorage';
+import { OwnerWriteQueue } from './ownerWrites/OwnerWriteQueue';
 import { CommandClient, type Transport } from './remote/CommandClient';
+import { sendOwnerWrite } from './remote/sendOwnerWrite';
 import {
   getUserPrefix,
   listKeys,
@@ -55,6 +57,7 @@ export class Session {
   readonly documents = new DocumentStore();
   readonly outbox: Outbox;
   readonly commands: CommandDispatcher;
+  readonly ownerWrites: OwnerWriteQueue;
   readonly memberships: MembershipList;
   readonly profileWatch: WatchHandle;
   isStopped = false;
@@ -79,6 +82,12 @@ export class Session {
       client: this.client,
       getWorkspaceId: () => this.state.getState().workspace?.id ?? NO_WORKSPACE_ID,
     });
+    this.ownerWrites = new OwnerWriteQueue({
+      userId: account.id,
+      storage,
+      documents: this.documents,
+      sendWrite: write => sendOwnerWrite(firestore, write),
+    });
     this.memberships = new MembershipList({
       firestore,
       userId: account.id,
@@ -93,6 +102,7 @@ export class Session {
     const [savedValues] = await Promise.all([
       this.accountCopy.readValues([LAST_WORKSPACE_NAME]),
       this.outbox.restoreEntries(this.options.getTime()),
+      this.ownerWrites.restoreWrites(),
       this.memberships.restoreMemberships(),
       this.profileWatch.restored,
     ]);
@@ -156,6 +166,7 @@ export class Session {
     if (this.isStopped) return;
     this.isStopped = true;
     this.commands.sender.stop();
+    this.ownerWrites.stop();
     this.memberships.stopListening();
     this.accountWatches.stopAll();
     const { workspace, isOnline } = this.state.getState();
@@ -167,7 +178,7 @@ export class Session {
   async eraseDeviceData(): Promise<void> {
     const { storage } = this.options;
     this.stop();
-    await this.outbox.flushSave();
+    await Promise.all([this.outbox.flushSave(), this.ownerWrites.flushSave()]);
     await removeKeys(storage, await listKeys(storage, getUserPrefix(this.account.id)));
   }
 

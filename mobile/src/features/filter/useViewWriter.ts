@@ -1,13 +1,11 @@
-import { getDocumentPath } from '@tidelane/domain/data/paths';
-import { deleteDoc, doc, setDoc, type DocumentReference } from 'firebase/firestore';
-import { useServices } from '../../services/AppServices';
+import type { OwnerWrite } from '@tidelane/sync/ownerWrites/OwnerWrite';
 import { useIsConnected } from '../../store/useIsConnected';
-import { useUserId } from '../../store/useSession';
+import { useSession } from '../../store/useSession';
 import { useWorkspace } from '../../store/useWorkspace';
 import type { ParsedView } from './useSavedViews';
 
 interface ViewWriter {
-  /** Write only while true: Firestore holds an offline write in memory and loses it on exit. */
+  /** While false, the promises below stay pending. */
   isConnected: boolean;
   saveView(view: ParsedView): Promise<void>;
   deleteView(view: ParsedView): Promise<void>;
@@ -15,21 +13,26 @@ interface ViewWriter {
 
 /** Writes the user's views of a project directly, since they belong to that user alone. */
 export function useViewWriter(projectId: string): ViewWriter {
-  const { firestore } = useServices().firebase;
+  const { account, ownerWrites } = useSession();
   const isConnected = useIsConnected();
   const scope = {
-    user_id: useUserId(),
+    user_id: account.id,
     workspace_id: useWorkspace().id,
     project_id: projectId,
   };
 
-  function getReference(id: string): DocumentReference {
-    return doc(firestore, getDocumentPath('views', { ...scope, id }));
+  function addWrite(
+    kind: OwnerWrite['kind'],
+    id: string,
+    fields: OwnerWrite['fields'],
+  ): Promise<void> {
+    const key = { user_id: account.id, id };
+    return ownerWrites.addWrites([{ kind, collection: 'views', key, fields }]);
   }
 
   return {
     isConnected,
-    saveView: view => setDoc(getReference(view.id), { ...scope, ...view }),
-    deleteView: view => deleteDoc(getReference(view.id)),
+    saveView: view => addWrite('set', view.id, { ...scope, ...view }),
+    deleteView: view => addWrite('delete', view.id, {}),
   };
 }

@@ -6,9 +6,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../store/routes';
-import { showErrorToast } from '../../store/useCommands';
 import { useLiveQuery } from '../../store/useLiveQuery';
-import { useIsOnline, useUserId } from '../../store/useSession';
+import { useIsOnline, useSession, useUserId } from '../../store/useSession';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -18,7 +17,7 @@ import { openLink } from '../links/linkStore';
 import { LoadingState } from '../shell/LoadingState';
 import { NotificationList } from './NotificationList';
 import { PermissionPrompt } from './PermissionPrompt';
-import { useReadMarks } from './useReadMarks';
+import { markAllRead, markRead } from './readMarks';
 import { formatUnreadCount, useUnreadNotifications } from './useUnreadNotifications';
 
 const PAGE_SIZE = 50;
@@ -37,11 +36,11 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { documents, status } = useLiveQuery(queryLatestNotifications(useUserId(), limit));
   const unreadCount = useUnreadNotifications().length;
-  const { markRead, markAllRead } = useReadMarks();
+  const session = useSession();
   const isLoadingOlder = limit > PAGE_SIZE && status !== 'synced';
 
   const openNotification = useStableCallback((notification: Notification) => {
-    markRead([notification]).catch(showErrorToast);
+    if (!notification.read) markRead(session, [notification.id]);
     openLink(getNotificationLink(notification));
   });
 
@@ -50,7 +49,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       variant="tinted"
       size="small"
       label="Mark all read"
-      onPress={() => void markAllRead().catch(showErrorToast)}
+      onPress={() => markAllRead(session)}
       style={styles.markAllButton}
     />
   );

@@ -2,17 +2,18 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useServices } from '../../services/AppServices';
-import { useUserId } from '../../store/useSession';
+import { useSession } from '../../store/useSession';
 import { openLink } from '../links/linkStore';
 import { registerDevice } from './pushRegistration';
+import { markRead } from './readMarks';
 import { useNotificationPermission } from './useNotificationPermission';
-import { writeReadMarks } from './writeReadMarks';
 
 /** Registers the device, shows the user's pushes and opens a tapped one. Mount it once per session. */
 export function usePushNotifications(): void {
   const { firebase, device, pushGateway } = useServices();
   const { notifications } = device;
-  const userId = useUserId();
+  const session = useSession();
+  const userId = session.account.id;
   useDeviceRegistration();
 
   useEffect(
@@ -28,12 +29,9 @@ export function usePushNotifications(): void {
       notifications.onPress(message => {
         if (message.userId !== userId) return;
         openLink(message.link);
-        // The write fails for a notification that has been deleted since.
-        writeReadMarks(firebase.firestore, [{ user_id: userId, id: message.notificationId }]).catch(
-          noop,
-        );
+        markRead(session, [message.notificationId]);
       }),
-    [firebase, notifications, userId],
+    [session, notifications, userId],
   );
 
   // A session that the server ends does not pass through `useEndSession`.

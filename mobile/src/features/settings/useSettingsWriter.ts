@@ -1,12 +1,10 @@
-import { getDocumentPath } from '@tidelane/domain/data/paths';
 import type { NotificationType } from '@tidelane/domain/model/notificationType';
 import type { User } from '@tidelane/domain/model/user';
-import { doc, setDoc, updateDoc } from 'firebase/firestore';
-import { useServices } from '../../services/AppServices';
-import { useUserId } from '../../store/useSession';
+import type { OwnerWrite } from '@tidelane/sync/ownerWrites/OwnerWrite';
+import { useSession } from '../../store/useSession';
 import { showToast } from '../../ui/showToast';
 
-/** The listeners show a write at once, and undo it if the server refuses it. */
+/** A write shows at once, and is undone if the server refuses it. */
 interface SettingsWriter {
   updateProfile(fields: Partial<Pick<User, 'display_name' | 'avatar_url' | 'time_zone'>>): void;
   setPref(type: NotificationType, enabled: boolean): void;
@@ -16,18 +14,23 @@ function showSaveError(): void {
   showToast({ message: 'Could not save your settings. Try again.' });
 }
 
-/** Writes the user's own documents directly. Call it only while `useIsConnected` is true. */
+/** Writes the user's own documents directly. */
 export function useSettingsWriter(): SettingsWriter {
-  const { firestore } = useServices().firebase;
-  const userId = useUserId();
+  const { account, ownerWrites } = useSession();
+
+  function addWrite(write: OwnerWrite): void {
+    ownerWrites.addWrites([write]).catch(showSaveError);
+  }
+
   return {
-    updateProfile(fields) {
-      const path = getDocumentPath('users', { id: userId });
-      updateDoc(doc(firestore, path), fields).catch(showSaveError);
-    },
-    setPref(type, enabled) {
-      const path = getDocumentPath('prefs', { user_id: userId, id: type });
-      setDoc(doc(firestore, path), { user_id: userId, type, enabled }).catch(showSaveError);
-    },
+    updateProfile: fields =>
+      addWrite({ kind: 'update', collection: 'users', key: { id: account.id }, fields }),
+    setPref: (type, enabled) =>
+      addWrite({
+        kind: 'set',
+        collection: 'prefs',
+        key: { user_id: account.id, id: type },
+        fields: { user_id: account.id, type, enabled },
+      }),
   };
 }

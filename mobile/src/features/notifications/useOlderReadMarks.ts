@@ -1,0 +1,52 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { getDocumentPath } from '@tidelane/domain/data/paths';
+import type { Instant } from '@tidelane/domain/model/base';
+import { queryUnreadNotifications } from '@tidelane/domain/notifications/notificationQueries';
+import { fetchAllDocuments } from '@tidelane/sync/remote/QueryPager';
+import { chunk } from 'es-toolkit';
+import { doc, writeBatch, type Firestore } from 'firebase/firestore';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { useServices } from '../../services/AppServices';
+import { setSavedValue, useSavedValue } from '../../store/savedValues';
+import { useIsConnected } from '../../store/useIsConnected';
+import { useUserId } from '../../store/useSession';
+import { READ_UNTIL_NAME } from './readMarks';
+
+const BATCH_SIZE = 500;
+
+const readUntilSchema = z.number();
+
+async function writeReadMarks(
+  firestore: Firestore,
+  userId: string,
+  readUntil: Instant,
+): Promise<null> {
+  const unread = await fetchAllDocuments(firestore, queryUnreadNotifications(userId));
+  const notifications = unread.filter(({ created_at }) => created_at <= readUntil);
+  for (const page of chunk(notifications, BATCH_SIZE)) {
+    const batch = writeBatch(firestore);
+    for (const notification of page) {
+      batch.update(doc(firestore, getDocumentPath('notifications', notification)), { read: true });
+    }
+    await batch.commit();
+  }
+  return null;
+}
+
+/** Finishes "Mark all read" on the server, with retries, once connected. Mount it once per session. */
+export function useOlderReadMarks(): void {
+  const { firestore } = useServices().firebase;
+  const userId = useUserId();
+  const readUntil = useSavedValue(READ_UNTIL_NAME, readUntilSchema);
+  const { isSuccess } = useQuery({
+    queryKey: ['olderReadMarks', readUntil],
+    queryFn: readUntil ? () => writeReadMarks(firestore, userId, readUntil) : skipToken,
+    enabled: useIsConnected(),
+    retry: true,
+  });
+
+  useEffect(() => {
+    if (isSuccess) setSavedValue(READ_UNTIL_NAME, undefined);
+  }, [isSuccess]);
+}
