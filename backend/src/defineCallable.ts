@@ -9,10 +9,7 @@ import {
 } from 'firebase-functions/https';
 import type { z } from 'zod';
 
-/**
- * Defines a callable for signed-in users whose input passes `schema`. A `Refusal` reaches the
- * client in the error's `details`, because the client SDK appends a status to the message.
- */
+/** Defines a callable for signed-in users whose input passes `schema`. */
 export function defineCallable<Schema extends z.ZodType, Result>(
   schema: Schema,
   handleRequest: (input: z.output<Schema>, account: Account, authTime: number) => Promise<Result>,
@@ -25,14 +22,29 @@ export function defineCallable<Schema extends z.ZodType, Result>(
       email: (auth.token.email ?? '').toLowerCase(),
       isEmailVerified: auth.token.email_verified === true,
     };
-    try {
-      return await handleRequest(parseInput(schema, data), account, auth.token.auth_time * 1000);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      throw new HttpsError('failed-precondition', error.message, {
-        code: error.code,
-        message: error.message,
-      });
-    }
+    return convertRefusal(() =>
+      handleRequest(parseInput(schema, data), account, auth.token.auth_time * 1000),
+    );
   });
+}
+
+/** Defines a callable that needs no signed-in user. */
+export function definePublicCallable<Schema extends z.ZodType, Result>(
+  schema: Schema,
+  handleRequest: (input: z.output<Schema>) => Promise<Result>,
+): CallableFunction<unknown, Promise<Result>> {
+  return onCall(({ data }) => convertRefusal(() => handleRequest(parseInput(schema, data))));
+}
+
+/** Puts a `Refusal` in the error's `details`, because the client SDK appends a status to the message. */
+async function convertRefusal<Result>(runHandler: () => Promise<Result>): Promise<Result> {
+  try {
+    return await runHandler();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new HttpsError('failed-precondition', error.message, {
+      code: error.code,
+      message: error.message,
+    });
+  }
 }

@@ -1,3 +1,4 @@
+import { ACCOUNT_STATUS_CALLABLE } from '@tidelane/domain/account/accountStatus';
 import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
 import { auth } from '../../dev/data/server';
 import { createTestWorkspace } from '../../dev/data/testWorkspace';
@@ -110,7 +111,7 @@ test.describe('offline', { tag: '@offline' }, () => {
     await dragCardToColumn(page, 'Brief', 'Done');
     await auth.updateUser(workspace.admin.id, { disabled: true });
 
-    await page.reload();
+    await Promise.all([page.waitForResponse(`**/${ACCOUNT_STATUS_CALLABLE}`), page.reload()]);
     await expect(getVisibleText(page, 'Your session has ended')).toBeVisible();
     await page.unroute('**/executeCommands');
     await auth.updateUser(workspace.admin.id, { disabled: false });

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import { DELETE_ACCOUNT_CALLABLE } from '@tidelane/domain/account/deletionPlan';
 import { randomUUID } from 'node:crypto';
 import { fetchNotifications } from '../../dev/data/notifications';
 import { auth, fetchDocument } from '../../dev/data/server';
 import { addComments } from '../../dev/data/taskContent';
 import type { TestAccount } from '../../dev/data/testAccount';
 import { createTestWorkspace, type TestWorkspace } from '../../dev/data/testWorkspace';
+import { listUserKeys } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
@@ -162,6 +164,17 @@ test.describe('account deletion', { tag: '@notify' }, () => {
     await openTask(page, 'Brief');
     await openSection(page, 'Comments');
     await expect(getVisibleText(page, 'Deleted user')).toBeVisible();
+  });
+
+  test('on another device signs this one out and erases its saved data', async ({ page }) => {
+    await openBoard(page, workspace, jo);
+    expect(await listUserKeys(page, jo.id)).not.toEqual([]);
+
+    await jo.callFunction(DELETE_ACCOUNT_CALLABLE, {});
+
+    await expect(getVisibleText(page, 'Your account was deleted')).toBeVisible();
+    await expect(getVisibleText(page, 'Your session has ended')).toBeHidden();
+    expect(await listUserKeys(page, jo.id)).toEqual([]);
   });
 
   test('a Google account confirms with Google', async ({ page }) => {

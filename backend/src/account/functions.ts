@@ -1,9 +1,12 @@
+import type { AccountStatus } from '@tidelane/domain/account/accountStatus';
+import { userIdSchema } from '@tidelane/domain/schemas';
 import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
 import { runWith } from 'firebase-functions/v1';
 import { z } from 'zod';
-import { defineCallable } from '../defineCallable';
+import { defineCallable, definePublicCallable } from '../defineCallable';
 import { copyProfileToMemberships } from './copyProfileToMemberships';
 import { deleteAuthUser, requestAccountDeletion, startAccountDeletion } from './deleteAccount';
+import { isAccountDeleted } from './isAccountDeleted';
 
 const PROFILE_TRIGGER_OPTIONS = { document: 'users/{userId}', retry: true } as const;
 
@@ -13,6 +16,12 @@ export const propagateProfile = onDocumentUpdated(PROFILE_TRIGGER_OPTIONS, event
 
 export const deleteAccount = defineCallable(z.strictObject({}), (_input, account, authTime) =>
   requestAccountDeletion(account, authTime),
+);
+
+/** Public, because a device asks after the account's session has ended. */
+export const getAccountStatus = definePublicCallable(
+  z.strictObject({ user_id: userIdSchema }),
+  async ({ user_id }): Promise<AccountStatus> => ({ is_deleted: await isAccountDeleted(user_id) }),
 );
 
 /** Covers an app that was interrupted between `deleteAccount` and its own `deleteUser` call. */

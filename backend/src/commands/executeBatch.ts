@@ -5,7 +5,7 @@ import type {
   CommandOutcome,
 } from '@tidelane/domain/commands/protocol';
 import { Refusal } from '@tidelane/domain/commands/Refusal';
-import { auth } from '../firestore/database';
+import { isAccountDeleted } from '../account/isAccountDeleted';
 import { executeCommand } from './executeCommand';
 
 /** After this long the batch answers with what it has, well before the function's timeout. */
@@ -37,6 +37,6 @@ export async function executeBatch(batch: BatchRequest, account: Account): Promi
 
 /** A deleted user's token stays valid for up to an hour, and must not bring the profile back. */
 async function requireLiveAccount(account: Account): Promise<void> {
-  const { users } = await auth.getUsers([{ uid: account.id }]);
-  if (users.length === 0) throw new Refusal('forbidden', 'This account was deleted');
+  if (await isAccountDeleted(account.id))
+    throw new Refusal('forbidden', 'This account was deleted');
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useDeletedAccountCleanup } from '../features/auth/useDeletedAccountCleanup';
 import { useServices } from '../services/AppServices';
 import { followAuthState, useSessionStore } from '../store/sessionStore';
 import { ErrorState } from '../ui/ErrorState';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
   const userId = useSessionStore(state => state.session?.account.id);
   const [attemptCount, setAttemptCount] = useState(0);
 
+  useDeletedAccountCleanup();
   useEffect(() => followAuthState(firebase), [firebase, attemptCount]);
   useEffect(() => {
     if (status !== 'starting') device.hideSplashScreen();

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useFileCleanup } from '../features/attachments/useFileCleanup';
+import { useDeletionCheck } from '../features/auth/useDeletionCheck';
 import { useProfileCreation } from '../features/auth/useProfileCreation';
 import { LinkHandler } from '../features/links/LinkHandler';
 import { useOlderReadMarks } from '../features/notifications/useOlderReadMarks';
@@ -27,6 +28,7 @@ const BANNERS = (
 export function SignedInNavigator(): ReactElement {
   const workspaceId = useOpenWorkspaceId();
   useProfileCreation();
+  useDeletionCheck();
   useTimeZoneSync();
   useRefusalToasts();
   useFileCleanup();

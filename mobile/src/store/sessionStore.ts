@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type { FirebaseClient } from '@tidelane/sync/firebaseClient';
 import { createTransport } from '@tidelane/sync/remote/CommandClient';
 import { Session } from '@tidelane/sync/Session';
+import { listUserIds, removeUserData } from '@tidelane/sync/storage/KeyValueStorage';
 import { noop } from 'es-toolkit';
 import { onAuthStateChanged, type User } from 'firebase/auth';
 import { AppState } from 'react-native';
@@ -45,7 +46,8 @@ export async function endSession(
   session: Session,
   endAuthSession: () => Promise<void>,
 ): Promise<void> {
-  useSessionStore.setState({ status: 'starting' });
+  // When the server has ended the session already, no later Auth change would end `starting`.
+  if (useSessionStore.getState().session) useSessionStore.setState({ status: 'starting' });
   unloadSavedValues();
   try {
     await session.eraseDeviceData();
@@ -53,6 +55,14 @@ export async function endSession(
   } finally {
     await endAuthSession();
   }
+}
+
+/** Erases the data that was kept for a user whose session the server ended, the outbox included. */
+export async function eraseEndedSession(userId: string): Promise<void> {
+  await removeUserData(deviceStorage, userId);
+  if ((await listUserIds(deviceStorage)).length > 0) return;
+  await deviceStorage.removeItem(SESSION_MARKER_KEY);
+  useSessionStore.setState({ hasExpired: false });
 }
 
 async function markSignedOut(): Promise<void> {

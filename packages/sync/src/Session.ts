@@ -14,12 +14,7 @@ import { OutboxStorage } from './outbox/OutboxStorage';
 import { OwnerWriteQueue } from './ownerWrites/OwnerWriteQueue';
 import { CommandClient, type Transport } from './remote/CommandClient';
 import { sendOwnerWrite } from './remote/sendOwnerWrite';
-import {
-  getUserPrefix,
-  listKeys,
-  removeKeys,
-  type KeyValueStorage,
-} from './storage/KeyValueStorage';
+import { removeUserData, type KeyValueStorage } from './storage/KeyValueStorage';
 import { SavedCopy } from './storage/SavedCopy';
 import { WatchRegistry, type WatchHandle } from './watches/WatchRegistry';
 import { WorkspaceSync } from './workspace/WorkspaceSync';
@@ -176,10 +171,9 @@ export class Session {
 
   /** Stops the session and removes all of the user's data from the device, the outbox included. */
   async eraseDeviceData(): Promise<void> {
-    const { storage } = this.options;
     this.stop();
     await Promise.all([this.outbox.flushSave(), this.ownerWrites.flushSave()]);
-    await removeKeys(storage, await listKeys(storage, getUserPrefix(this.account.id)));
+    await removeUserData(this.options.storage, this.account.id);
   }
 
   private resetWorkspace(workspaceId: string | null): void {

@@ -1,9 +1,9 @@
-import { noop } from 'es-toolkit';
 import { useServices } from '../../services/AppServices';
 import { endSession } from '../../store/sessionStore';
 import { useSession } from '../../store/useSession';
 import { clearPendingLink } from '../links/linkStore';
 import { unregisterDevice } from '../notifications/pushRegistration';
+import { clearDeviceServices } from './clearDeviceServices';
 
 /** Returns the function that removes the user from this device, then runs `endAuthSession`. */
 export function useEndSession(): (endAuthSession: () => Promise<void>) => Promise<void> {
@@ -16,9 +16,7 @@ export function useEndSession(): (endAuthSession: () => Promise<void>) => Promis
       const unregistration = pushGateway && unregisterDevice(pushGateway);
       if (session.state.getState().isOnline) await unregistration;
       clearPendingLink();
-      device.notifications.clearMessages().catch(noop);
-      device.sharing.clearCachedFiles().catch(noop);
-      device.googleSignIn.signOut().catch(noop);
+      clearDeviceServices(device);
       await endAuthSession();
     });
 }

@@ -1,7 +1,9 @@
-import { chunk } from 'es-toolkit';
+import { chunk, compact, uniq } from 'es-toolkit';
 
 /** AsyncStorage binds each key as an SQL variable, and SQLite allows this many up to Android 11. */
 const MAX_KEYS_PER_CALL = 999;
+
+const USERS_PREFIX = 'users/';
 
 /** The part of AsyncStorage that the sync package uses. */
 export interface KeyValueStorage {
@@ -45,5 +47,15 @@ export async function removeKeys(storage: KeyValueStorage, keys: string[]): Prom
 
 /** Returns the prefix of every key that holds data of `userId`. Signing out removes them all. */
 export function getUserPrefix(userId: string): string {
-  return `users/${userId}/`;
+  return `${USERS_PREFIX}${userId}/`;
+}
+
+/** Lists the users who have data in `storage`. */
+export async function listUserIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await listKeys(storage, USERS_PREFIX);
+  return uniq(compact(keys.map(key => key.split('/')[1])));
+}
+
+export async function removeUserData(storage: KeyValueStorage, userId: string): Promise<void> {
+  await removeKeys(storage, await listKeys(storage, getUserPrefix(userId)));
 }
