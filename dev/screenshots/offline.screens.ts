@@ -1,5 +1,5 @@
 import { expect, test } from '../../test/e2e/support/fixtures';
-import { getButton, getButtonByPrefix, getField } from '../../test/e2e/support/navigation';
+import { getButton, getField, getVisibleText } from '../../test/e2e/support/navigation';
 import { getOfflineBanner } from '../../test/e2e/support/offline';
 import { openTestTask } from '../../test/e2e/support/taskContent';
 import { createTestTask } from '../data/taskContent';
@@ -16,6 +16,6 @@ test('an unsent change that waits, then is refused', async ({ page, context }) =
 
   await workspace.admin.execute(workspace.id, 'task.delete', reference);
   await context.setOffline(false);
-  await expect(getButtonByPrefix(page, '1 change was not saved')).toBeVisible();
+  await expect(getVisibleText(page, '1 change was not saved')).toBeVisible();
   await captureScreen(page, 'unsent-refused');
 });

@@ -103,6 +103,7 @@ test.describe('offline', { tag: '@offline' }, () => {
     await getButtonByPrefix(page, '1 change was not saved').click();
 
     await expect(page.getByRole('article')).toContainText(/Too late.*This task was deleted/);
+    await expect(getVisibleText(page, 'Review')).toBeHidden();
   });
 
   test('a revoked session keeps the outbox for the next sign-in', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Tone } from '@tidelane/theme';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../store/routes';
+import { View } from 'react-native';
 import { createStyles } from '../../ui/createStyles';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -12,19 +12,22 @@ interface SyncBannerRowProps {
   icon: IconComponent;
   message: string;
   detail?: string;
+  onPress?(): void;
 }
 
-/** One line of the sync banner. It opens the list of unsent changes. */
-export function SyncBannerRow({ tone, icon, message, detail }: SyncBannerRowProps): ReactElement {
+/** One line of the sync banner. It is a button only with `onPress`. */
+export function SyncBannerRow({
+  tone,
+  icon,
+  message,
+  detail,
+  onPress,
+}: SyncBannerRowProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
-  const navigation = useAppNavigation();
-  return (
-    <Touchable
-      aria-live="polite"
-      onPress={() => navigation.navigate('UnsentChanges')}
-      style={[styles.row, { backgroundColor: tones[tone].background }]}
-    >
+  const rowStyle = [styles.row, { backgroundColor: tones[tone].background }];
+  const content = (
+    <>
       <Icon icon={icon} size="sm" color={tone} />
       <Text variant="captionStrong" color={tone} style={styles.message}>
         {message}
@@ -34,12 +37,22 @@ export function SyncBannerRow({ tone, icon, message, detail }: SyncBannerRowProp
           {detail}
         </Text>
       )}
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-live="polite" onPress={onPress} style={rowStyle}>
+      {content}
     </Touchable>
+  ) : (
+    <View aria-live="polite" style={rowStyle}>
+      {content}
+    </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   row: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
