@@ -3,8 +3,8 @@ import { useFileCleanup } from '../features/attachments/useFileCleanup';
 import { useDeletionCheck } from '../features/auth/useDeletionCheck';
 import { useProfileCreation } from '../features/auth/useProfileCreation';
 import { LinkHandler } from '../features/links/LinkHandler';
-import { useOlderReadMarks } from '../features/notifications/useOlderReadMarks';
 import { usePushNotifications } from '../features/notifications/usePushNotifications';
+import { useReadUntilSync } from '../features/notifications/useReadUntilSync';
 import { useTimeZoneSync } from '../features/settings/useTimeZoneSync';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { useRefusalToasts } from '../features/sync/useRefusalToasts';
@@ -33,7 +33,7 @@ export function SignedInNavigator(): ReactElement {
   useRefusalToasts();
   useFileCleanup();
   usePushNotifications();
-  useOlderReadMarks();
+  useReadUntilSync();
   // An Undo or a confirmation must not outlive the workspace or session that it would write to.
   useEffect(() => dismissActionToast, [workspaceId]);
   useEffect(() => () => resolveConfirmation(false), [workspaceId]);

@@ -6,7 +6,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../store/routes';
-import { useLiveQuery } from '../../store/useLiveQuery';
 import { useIsOnline, useSession, useUserId } from '../../store/useSession';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -18,6 +17,7 @@ import { LoadingState } from '../shell/LoadingState';
 import { NotificationList } from './NotificationList';
 import { PermissionPrompt } from './PermissionPrompt';
 import { markAllRead, markRead } from './readMarks';
+import { useNotifications } from './useNotifications';
 import { formatUnreadCount, useUnreadNotifications } from './useUnreadNotifications';
 
 const PAGE_SIZE = 50;
@@ -34,7 +34,7 @@ const NO_NOTIFICATIONS = (
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const isOnline = useIsOnline();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { documents, status } = useLiveQuery(queryLatestNotifications(useUserId(), limit));
+  const { documents, status } = useNotifications(queryLatestNotifications(useUserId(), limit));
   const unreadCount = useUnreadNotifications().length;
   const session = useSession();
   const isLoadingOlder = limit > PAGE_SIZE && status !== 'synced';

@@ -1,9 +1,12 @@
+import type { Instant } from '@tidelane/domain/model/base';
 import type { Session } from '@tidelane/sync/Session';
 import { noop } from 'es-toolkit';
-import { setSavedValue } from '../../store/savedValues';
+import { z } from 'zod';
+import { setSavedValue, useSavedValue } from '../../store/savedValues';
 
-/** Names the saved instant up to which "Mark all read" still has to reach the server. */
-export const READ_UNTIL_NAME = 'notifications_read_until';
+const READ_UNTIL_NAME = 'notifications_read_until';
+
+const readUntilSchema = z.number();
 
 /** The screen changes at once. The marks are sent when there is a connection. */
 export function markRead({ account, ownerWrites }: Session, notificationIds: string[]): void {
@@ -20,10 +23,17 @@ export function markRead({ account, ownerWrites }: Session, notificationIds: str
     .catch(noop);
 }
 
-/** Marks the loaded notifications. `useOlderReadMarks` marks those that the device lacks. */
-export function markAllRead(session: Session): void {
-  const loaded = [...session.documents.tables.getState().notifications.values()];
-  const unreadIds = loaded.filter(({ read }) => !read).map(({ id }) => id);
-  markRead(session, unreadIds);
+/** Covers the notifications up to the newest loaded one. `useReadUntilSync` sends the marks. */
+export function markAllRead({ documents }: Session): void {
+  const loaded = [...documents.getConfirmed('notifications').values()];
   setSavedValue(READ_UNTIL_NAME, Math.max(...loaded.map(({ created_at }) => created_at)));
+}
+
+/** Returns the instant of a "Mark all read" that the server does not have yet. */
+export function useReadUntil(): Instant | undefined {
+  return useSavedValue(READ_UNTIL_NAME, readUntilSchema);
+}
+
+export function clearReadUntil(): void {
+  setSavedValue(READ_UNTIL_NAME, undefined);
 }

@@ -1,14 +1,15 @@
 import type { Notification } from '@tidelane/domain/model/notification';
 import { queryUnreadNotifications } from '@tidelane/domain/notifications/notificationQueries';
-import { useLiveQuery } from '../../store/useLiveQuery';
 import { useUserId } from '../../store/useSession';
+import { useNotifications } from './useNotifications';
 
 /** One more than the highest count that a badge shows. */
 const UNREAD_LIMIT = 100;
 
 /** Returns the user's newest unread notifications, of all workspaces. */
 export function useUnreadNotifications(): Notification[] {
-  return useLiveQuery({ ...queryUnreadNotifications(useUserId()), limit: UNREAD_LIMIT }).documents;
+  const query = { ...queryUnreadNotifications(useUserId()), limit: UNREAD_LIMIT };
+  return useNotifications(query).documents.filter(({ read }) => !read);
 }
 
 export function formatUnreadCount(count: number): string {

@@ -6,16 +6,12 @@ import { fetchAllDocuments } from '@tidelane/sync/remote/QueryPager';
 import { chunk } from 'es-toolkit';
 import { doc, writeBatch, type Firestore } from 'firebase/firestore';
 import { useEffect } from 'react';
-import { z } from 'zod';
 import { useServices } from '../../services/AppServices';
-import { setSavedValue, useSavedValue } from '../../store/savedValues';
 import { useIsConnected } from '../../store/useIsConnected';
 import { useUserId } from '../../store/useSession';
-import { READ_UNTIL_NAME } from './readMarks';
+import { clearReadUntil, useReadUntil } from './readMarks';
 
 const BATCH_SIZE = 500;
-
-const readUntilSchema = z.number();
 
 async function writeReadMarks(
   firestore: Firestore,
@@ -34,19 +30,19 @@ async function writeReadMarks(
   return null;
 }
 
-/** Finishes "Mark all read" on the server, with retries, once connected. Mount it once per session. */
-export function useOlderReadMarks(): void {
+/** Sends "Mark all read" to the server, with retries, once connected. Mount it once per session. */
+export function useReadUntilSync(): void {
   const { firestore } = useServices().firebase;
   const userId = useUserId();
-  const readUntil = useSavedValue(READ_UNTIL_NAME, readUntilSchema);
+  const readUntil = useReadUntil();
   const { isSuccess } = useQuery({
-    queryKey: ['olderReadMarks', readUntil],
+    queryKey: ['readUntil', readUntil],
     queryFn: readUntil ? () => writeReadMarks(firestore, userId, readUntil) : skipToken,
     enabled: useIsConnected(),
     retry: true,
   });
 
   useEffect(() => {
-    if (isSuccess) setSavedValue(READ_UNTIL_NAME, undefined);
+    if (isSuccess) clearReadUntil();
   }, [isSuccess]);
 }
