@@ -1,17 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
 import {
   ACCOUNT_STATUS_CALLABLE,
   type AccountStatus,
 } from '@tidelane/domain/account/accountStatus';
+import { getRetryDelay } from '@tidelane/sync/backoff';
 import { callFunction } from '@tidelane/sync/remote/callFunction';
 import { listUserIds } from '@tidelane/sync/storage/KeyValueStorage';
+import { noop, retry } from 'es-toolkit';
+import { useEffect } from 'react';
 import { useServices, type AppServices } from '../../services/AppServices';
 import { deviceStorage } from '../../store/deviceStorage';
 import { eraseEndedSession, useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../ui/showToast';
 import { clearDeviceServices } from './clearDeviceServices';
 
-async function eraseDeletedAccounts({ firebase, device }: AppServices): Promise<null> {
+async function eraseDeletedAccounts({ firebase, device }: AppServices): Promise<void> {
   for (const userId of await listUserIds(deviceStorage)) {
     if (userId === firebase.auth.currentUser?.uid) continue;
     const status = await callFunction<AccountStatus>(firebase.functions, ACCOUNT_STATUS_CALLABLE, {
@@ -24,7 +26,6 @@ async function eraseDeletedAccounts({ firebase, device }: AppServices): Promise<
       showToast({ message: 'Your account was deleted' });
     }
   }
-  return null;
 }
 
 /**
@@ -34,10 +35,13 @@ async function eraseDeletedAccounts({ firebase, device }: AppServices): Promise<
 export function useDeletedAccountCleanup(): void {
   const services = useServices();
   const status = useSessionStore(state => state.status);
-  useQuery({
-    queryKey: ['deletedAccountCleanup', status],
-    queryFn: () => eraseDeletedAccounts(services),
-    enabled: status !== 'starting',
-    retry: true,
-  });
+  useEffect(() => {
+    if (status === 'starting') return;
+    const controller = new AbortController();
+    retry(() => eraseDeletedAccounts(services), {
+      delay: attemptIndex => getRetryDelay(attemptIndex + 1),
+      signal: controller.signal,
+    }).catch(noop);
+    return () => controller.abort();
+  }, [services, status]);
 }
