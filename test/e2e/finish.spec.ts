@@ -14,7 +14,7 @@ import {
   openWorkspace,
 } from './support/navigation';
 import { TOURS } from './support/tours';
-import { SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './support/viewports';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './support/viewports';
 
 const DISPLAYS = [
   { viewport: SMALL_PHONE_VIEWPORT, colorScheme: 'light' },
@@ -75,6 +75,21 @@ test('a new user gets from sign-up to a completed task', { tag: '@finish' }, asy
   await goBack(page);
   await expect(getButtonByPrefix(page, 'Bakery logo')).toContainText('2 tasks · 50% done');
 });
+
+test(
+  'a sheet keeps its focused field and its footer in a shorter window',
+  { tag: '@finish' },
+  async ({ page }) => {
+    await openWorkspace(page, await createTestWorkspace());
+    await getButton(page, 'New project').tap();
+    await getField(page, 'Client (optional)').tap();
+
+    await page.setViewportSize({ width: PHONE_VIEWPORT.width, height: 280 });
+
+    await expect(getButton(page, 'Create project')).toBeInViewport({ ratio: 1 });
+    await expect(getField(page, 'Client (optional)')).toBeInViewport({ ratio: 1 });
+  },
+);
 
 test.describe('the only member of a workspace', { tag: '@finish' }, () => {
   test('finds unassigned tasks in My work', async ({ page }) => {

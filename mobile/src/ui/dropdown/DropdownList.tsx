@@ -6,6 +6,7 @@ import { OptionRow } from '../OptionRow';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { useHaptics } from '../useHaptics';
+import { useLayout } from '../useLayout';
 import { DropdownHeader } from './DropdownHeader';
 import type { Bounds } from './getListFrame';
 import type { OptionListProps, SelectionProps, SelectOption } from './selectProps';
@@ -32,12 +33,14 @@ export function DropdownList<Value>({
   const styles = useStyles();
   const playHaptic = useHaptics();
   const frame = useListFrame(triggerBounds);
+  const windowWidth = useLayout().width;
   const dropdownRef = useRef<IDropdownRef>(null);
   const [query, setQuery] = useState('');
   // The library writes an index into each item, so it gets copies.
   const items = useMemo(() => options.map(option => ({ ...option })), [options]);
 
-  useEffect(() => dropdownRef.current?.open(), []);
+  // The library measures the window only when it opens, so a rotation opens it again.
+  useEffect(() => dropdownRef.current?.open(), [windowWidth]);
 
   function chooseOption(option: SelectOption<Value>): void {
     if (option.disabled) return;

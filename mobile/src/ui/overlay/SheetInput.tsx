@@ -1,6 +1,13 @@
-import { useLayoutEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { useServices } from '../../services/AppServices';
 import type { DeviceServices } from '../../services/DeviceServices';
+import { SetFocusedInputContext } from './SheetScrollView';
 
 /**
  * The text input of a sheet. A `value` held above the `Sheet` arrives one commit after the keystroke,
@@ -10,9 +17,12 @@ import type { DeviceServices } from '../../services/DeviceServices';
 export function SheetInput({
   value,
   onChangeText,
+  onFocus,
+  onBlur,
   ...inputProps
 }: ComponentProps<DeviceServices['SheetTextInput']>): ReactElement {
   const { SheetTextInput } = useServices().device;
+  const setFocusedInput = useContext(SetFocusedInputContext);
   const [pendingText, setPendingText] = useState<string>();
 
   useLayoutEffect(() => setPendingText(undefined), [pendingText]);
@@ -23,6 +33,18 @@ export function SheetInput({
   }
 
   return (
-    <SheetTextInput {...inputProps} value={pendingText ?? value} onChangeText={handleChangeText} />
+    <SheetTextInput
+      {...inputProps}
+      value={pendingText ?? value}
+      onChangeText={handleChangeText}
+      onFocus={event => {
+        setFocusedInput(event.target);
+        onFocus?.(event);
+      }}
+      onBlur={event => {
+        setFocusedInput(null);
+        onBlur?.(event);
+      }}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { sizes } from '@tidelane/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { createStyles } from '../createStyles';
 import { Backdrop } from './Backdrop';
 import { SheetContainer } from './SheetContainer';
 import { SheetHeader } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetPanelProps {
   title: string;
@@ -42,14 +42,7 @@ export function SheetPanel({
         <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
           <SheetHeader title={title} subtitle={subtitle} action={headerAction} onClose={onClose} />
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-            style={styles.content}
-          >
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        <SheetScrollView onContentHeightChange={setContentHeight}>{children}</SheetScrollView>
         <View
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={{ paddingBottom: insets.bottom }}
@@ -62,7 +55,6 @@ export function SheetPanel({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
