@@ -16,7 +16,7 @@ import {
 import { getBell } from './notifications';
 import { getSelectionBar, selectCards } from './selection';
 import { attachFile, createPhoto } from './taskContent';
-import { getFieldRow, openSection, openTask } from './taskDetail';
+import { closeTask, getFieldRow, openSection, openTask } from './taskDetail';
 import { getChart, getReportTile, getTimerTabButton } from './time';
 import {
   closeTopSheet,
@@ -45,7 +45,11 @@ async function visitImport(context: TourContext): Promise<void> {
   await visitScreen(context, 'import');
   await chooseFile(page, 'Campaign.csv', 'Task,Status,Owner\nBrief,To Do,Jo Silva\nAds,Done,Zoe');
   await visitSheet(context, 'import-form', getImportButton(page));
-  await visitAndGoBack(context, 'import-preview');
+  await visitScreen(context, 'import-preview');
+  await page.getByRole('tab', { name: 'Columns' }).click();
+  await visitScreen(context, 'import-columns');
+  await page.getByRole('tab', { name: '1 note' }).click();
+  await visitAndGoBack(context, 'import-notes');
   await goBack(page);
 }
 
@@ -91,6 +95,8 @@ async function tourTabs(context: TourContext): Promise<void> {
   await visitNestedSheet(context, 'task-picker', getButton(page, 'Start a timer'));
   await closeTopSheet(page);
   await getButtonByPrefix(page, 'Overdue').click();
+  await openTask(page, FIRST_CARD_TITLE);
+  await visitAndGoBack(context, 'overdue-task');
   await visitAndGoBack(context, 'overdue-tasks');
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill('launch');
@@ -149,6 +155,9 @@ async function tourBoard(context: TourContext): Promise<void> {
 async function tourTask(context: TourContext): Promise<void> {
   const { page, workspace } = context;
   await openBoard(page, workspace);
+  await openTask(page, 'Order window posters');
+  await visitScreen(context, 'task-empty');
+  await closeTask(page);
   await openTask(page, TASK_TITLE);
   await visitScreen(context, 'task');
   for (const field of ['Assignees', 'Priority', 'Deadline', 'Repeat', 'Labels'] as const) {

@@ -33,7 +33,7 @@ export function DateButton({
   const value = task[field];
   const text = value ? formatRelativeDay(value) : `No ${label.toLowerCase()}`;
   const textColor = value ? 'default' : 'muted';
-  const accessibleName = `${label}: ${value ? text : 'None'}${isLate ? ', overdue' : ''}`;
+  const accessibleName = `${label}: ${text}${isLate ? ', overdue' : ''}`;
 
   const content = (
     <>
