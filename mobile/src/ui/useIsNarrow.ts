@@ -1,9 +1,11 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsLargeText } from './useIsLargeText';
 
 const NARROW_BREAKPOINT = 340;
 
 /** True on a small phone or with large text, where a row's details need a line of their own. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_BREAKPOINT;
+  const isLargeText = useIsLargeText();
+  return isLargeText || width / fontScale < NARROW_BREAKPOINT;
 }

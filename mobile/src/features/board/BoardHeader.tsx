@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../store/routes';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useLayout } from '../../ui/useLayout';
 import { FilterButton } from '../filter/FilterButton';
 import { BoardMenuButton } from './BoardMenuButton';
@@ -19,10 +20,11 @@ interface BoardHeaderProps {
   onChangeView(view: BoardView): void;
 }
 
-/** The project's name, progress, view switch and actions: one row on a tablet, three on a phone. */
+/** The project's name, progress, view switch and actions: three rows, or one where they fit. */
 export function BoardHeader({ project, view, onChangeView }: BoardHeaderProps): ReactElement {
   const navigation = useAppNavigation();
   const { isTablet } = useLayout();
+  const isOneRow = !useIsLargeText() && isTablet;
   const progress = <BoardProgress projectId={project.id} />;
   const viewSwitch = (
     <SegmentedControl
@@ -35,8 +37,8 @@ export function BoardHeader({ project, view, onChangeView }: BoardHeaderProps): 
 
   const actions = (
     <>
-      {isTablet && <View style={styles.inlineProgress}>{progress}</View>}
-      {isTablet && <View style={styles.inlineSwitch}>{viewSwitch}</View>}
+      {isOneRow && <View style={styles.inlineProgress}>{progress}</View>}
+      {isOneRow && <View style={styles.inlineSwitch}>{viewSwitch}</View>}
       <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
       <FilterButton projectId={project.id} />
       <BoardMenuButton project={project} />
@@ -50,7 +52,7 @@ export function BoardHeader({ project, view, onChangeView }: BoardHeaderProps): 
       onBack={navigation.goBack}
       actions={actions}
     >
-      {!isTablet && (
+      {!isOneRow && (
         <>
           {progress}
           {viewSwitch}

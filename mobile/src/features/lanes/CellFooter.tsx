@@ -15,15 +15,15 @@ interface CellFooterProps {
 }
 
 /**
- * Shows or hides a cell's cards past the lane's preview. Every cell of such a lane reserves the height,
- * so that it does not change when another column mounts.
+ * Shows or hides a cell's cards past the lane's preview. In such a lane, every cell with a card
+ * reserves the height, so that it does not change when another column mounts.
  */
 export function CellFooter({ lane, cellName, columnIndex }: CellFooterProps): ReactElement | null {
   const { toggleCell } = useLaneActions();
   const { key, cells, previewRowCount, expandedIndexes } = lane;
-  if (cells.every(tasks => tasks.length <= previewRowCount)) return null;
-
   const taskCount = cells[columnIndex]?.length ?? 0;
+  if (taskCount === 0 || cells.every(tasks => tasks.length <= previewRowCount)) return null;
+
   const hiddenCount = taskCount - countCardRows(lane);
   const isExpanded = expandedIndexes.includes(columnIndex) && taskCount > previewRowCount;
   const label = isExpanded ? 'Show fewer' : `${hiddenCount} more`;

@@ -5,6 +5,7 @@ import { selectAssignableMembers, selectProjectColumns } from '../../store/selec
 import { useDocuments } from '../../store/useDocuments';
 import { ContentWidthContext } from '../../ui/useContentInsets';
 import { useIsLargeText } from '../../ui/useIsLargeText';
+import { useLayout } from '../../ui/useLayout';
 import { useStableCallback } from '../../ui/useStableCallback';
 import { getTasksByColumn } from '../board/boardSelectors';
 import { getColumnLayout, type ColumnLayout } from '../board/layout/columnLayout';
@@ -29,7 +30,8 @@ export function useLanes(projectId: string, tasks: Task[]): LaneBoard {
   const tasksByColumn = useDocuments(tables => getTasksByColumn(tasks, tables.columns));
   const [collapsedKeys, toggleCollapsed] = useSavedIds(`board/${projectId}/collapsedLanes`);
   const [expandedCellIds, toggleCellId] = useSavedIds(`board/${projectId}/expandedCells`);
-  const isCompact = !useIsLargeText();
+  const { isTablet } = useLayout();
+  const isCompact = !useIsLargeText() && !isTablet;
 
   const layout = useMemo(
     () => getColumnLayout(columns, viewportWidth, { isCompact }),

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { TEAM_ORDER_OPTIONS, type TeamOrder } from './sortAssignees';
 import type { Team } from './useTeam';
 
@@ -27,10 +28,11 @@ export function TeamTotals({
 }: TeamTotalsProps): ReactElement {
   const overdueCount = countOverdue(team.openTasks, useToday());
   const unassignedCount = team.assignees.find(({ id }) => id === null)?.tasks.length ?? 0;
+  const separator = useIsNarrow() ? '\n' : ' · ';
   return (
     <View style={styles.row}>
       <Text variant="captionStrong" color="muted" style={styles.totals}>
-        {`${team.openTasks.length} open in all · ${overdueCount} overdue`}
+        {`${team.openTasks.length} open in all${separator}${overdueCount} overdue`}
       </Text>
       {unassignedCount > 0 && (
         <Button

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   group: {
     flexGrow: 1,
     // Without a basis, Yoga measures a group with flexible children as a whole line.
-    flexBasis: 280,
+    flexBasis: 340,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
