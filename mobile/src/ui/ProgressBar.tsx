@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useTheme } from './useTheme';
@@ -16,7 +16,7 @@ interface ProgressBarProps {
 }
 
 /** A horizontal bar that fills its parent's width. In a row, give it `flex: 1`. */
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   progress,
   label,
   color,
@@ -48,4 +48,4 @@ export function ProgressBar({
       />
     </View>
   );
-}
+});

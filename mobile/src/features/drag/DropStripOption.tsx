@@ -1,5 +1,5 @@
 import { radii, spacing } from '@tidelane/theme';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/useTheme';
@@ -13,7 +13,11 @@ interface DropStripOptionProps extends StripOption {
 }
 
 /** One target of a `DropStrip`. */
-export function DropStripOption({ label, tone, width }: DropStripOptionProps): ReactElement {
+export const DropStripOption = memo(function DropStripOption({
+  label,
+  tone,
+  width,
+}: DropStripOptionProps): ReactElement {
   const { colors, tones } = useTheme();
   const isNeutral = tone === 'neutral';
   const backgroundColor = isNeutral ? colors.surfaceMuted : tones[tone].background;
@@ -30,7 +34,7 @@ export function DropStripOption({ label, tone, width }: DropStripOptionProps): R
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   option: {

@@ -4,6 +4,7 @@ import type { Task } from '@tidelane/domain/model/task';
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { shallow } from 'zustand/shallow';
+import { useStableCallback } from '../../../ui/useStableCallback';
 import type { LiftItem } from '../../drag/useDrag';
 import { CardComposer } from '../../quickAdd/CardComposer';
 import { ColumnCardList } from '../cards/ColumnCardList';
@@ -38,7 +39,8 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
     isComposing ? keyboard.height + COMPOSER_HEIGHT : 0,
   );
   const count = describeColumnCount(column.wip_limit, totalCount, isFiltered ? tasks.length : null);
-  const toggleCollapsed = (): void => props.onToggleCollapsed(column.id);
+  const toggleCollapsed = useStableCallback(() => props.onToggleCollapsed(column.id));
+  const openComposer = useStableCallback(() => setIsComposing(true));
 
   function closeComposer(): void {
     setIsComposing(false);
@@ -53,7 +55,7 @@ export const BoardColumn = memo(function BoardColumn(props: BoardColumnProps): R
         column={column}
         count={count}
         onLift={props.onLift}
-        onAddCard={isReadOnly ? undefined : () => setIsComposing(true)}
+        onAddCard={isReadOnly ? undefined : openComposer}
         onCollapse={toggleCollapsed}
       />
       {visibility !== 'far' && (

@@ -1,25 +1,19 @@
 import type { Column } from '@tidelane/domain/model/column';
 import { spacing } from '@tidelane/theme';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/IconButton';
 import { Draggable } from '../../drag/Draggable';
 import type { LiftItem } from '../../drag/useDrag';
 import { useIsSelecting } from '../../selection/selectionStore';
 import { COLUMN_HEADER_HEIGHT } from '../layout/columnLayout';
-import { ColumnMenuButton } from './ColumnMenuButton';
+import { ColumnActions, type ColumnActionsProps } from './ColumnActions';
 import { ColumnTitle, describeColumn } from './ColumnTitle';
 import type { ColumnCountDescription } from './describeColumnCount';
 
-interface ColumnHeaderProps {
-  column: Column;
+interface ColumnHeaderProps extends ColumnActionsProps {
   count: ColumnCountDescription;
   /** Undefined for a user who may not reorder columns. */
   onLift: LiftItem<Column> | undefined;
-  /** Undefined for a user who may not add cards. */
-  onAddCard: (() => void) | undefined;
-  onCollapse(): void;
 }
 
 /** A column's title, which is also an admin's drag handle, with "+" and the column's menu. */
@@ -45,15 +39,7 @@ export function ColumnHeader({
       ) : (
         <View {...titleProps} accessible />
       )}
-      {onAddCard && (
-        <IconButton
-          icon={Plus}
-          color="muted"
-          label={`Add a card to ${column.name}`}
-          onPress={onAddCard}
-        />
-      )}
-      <ColumnMenuButton column={column} onCollapse={onCollapse} />
+      <ColumnActions column={column} onAddCard={onAddCard} onCollapse={onCollapse} />
     </View>
   );
 }
