@@ -2,7 +2,7 @@ import type { ColumnFields } from '@tidelane/domain/columns/columnFields';
 import type { Column } from '@tidelane/domain/model/column';
 import { getNeighborsAt } from '@tidelane/domain/ordering';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type RefObject } from 'react';
+import { memo, useState, type ReactElement, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { useCommands } from '../../../store/useCommands';
@@ -24,7 +24,7 @@ interface AddColumnButtonProps {
 }
 
 /** An admin's button after the last column, with the sheet that it opens. */
-export function AddColumnButton({
+export const AddColumnButton = memo(function AddColumnButton({
   projectId,
   columns,
   layout,
@@ -72,7 +72,7 @@ export function AddColumnButton({
       )}
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
