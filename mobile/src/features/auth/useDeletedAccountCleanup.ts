@@ -37,11 +37,13 @@ export function useDeletedAccountCleanup(): void {
   const status = useSessionStore(state => state.status);
   useEffect(() => {
     if (status === 'starting') return;
-    const controller = new AbortController();
+    let isActive = true;
     retry(() => eraseDeletedAccounts(services), {
       delay: attemptIndex => getRetryDelay(attemptIndex + 1),
-      signal: controller.signal,
+      shouldRetry: () => isActive,
     }).catch(noop);
-    return () => controller.abort();
+    return () => {
+      isActive = false;
+    };
   }, [services, status]);
 }
