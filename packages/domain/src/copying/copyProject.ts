@@ -4,6 +4,7 @@ import type { WriteContext } from '../commands/context';
 import { defineCommand, type JobDefinition } from '../commands/definitions';
 import { deriveId } from '../commands/deriveId';
 import { enqueueJob } from '../commands/jobs';
+import { Refusal } from '../commands/Refusal';
 import type { Documents } from '../model/collections';
 import type { Column } from '../model/column';
 import { comparePositions } from '../ordering';
@@ -13,7 +14,7 @@ import { findFirstOpenColumn } from '../scheduling/findFirstOpenColumn';
 import { idSchema } from '../schemas';
 import { copyItems, copyPlans, copySubtasks, type TargetResolver } from './copyDocuments';
 import { copyProjectTasks, type TargetColumns } from './copyProjectTasks';
-import { queryProjectPage, type CopiedCollection } from './copyQueries';
+import { queryJobsOfType, queryProjectPage, type CopiedCollection } from './copyQueries';
 import { readPage } from './readPage';
 
 interface ProjectCopy<C extends CopiedCollection = CopiedCollection> {
@@ -94,6 +95,12 @@ export const copyProjectJob: JobDefinition<ProjectCopy> = {
   },
 };
 
+/** Lists the project copies whose job has not finished. A phone has no jobs, and lists none. */
+export function listRunningCopies({ transaction, workspaceId }: WriteContext): ProjectCopy[] {
+  const jobs = transaction.query(queryJobsOfType(workspaceId, copyProjectJob.type));
+  return jobs.map(job => job.params as ProjectCopy);
+}
+
 /** Creates a project with the columns of `source_project_id`, which may be archived. */
 export const copyProject = defineCommand({
   schema: projectFieldsSchema.extend({
@@ -109,6 +116,12 @@ export const copyProject = defineCommand({
     const columns = listColumns(context, source_project_id);
     insertProject(context, project_id, fields, columns);
     if (!include_tasks) return;
+    if (listRunningCopies(context).some(copy => copy.target_project_id === source_project_id)) {
+      throw new Refusal(
+        'forbidden',
+        'That project is still being filled. Copy it again in a moment.',
+      );
+    }
     enqueueJob(context, copyProjectJob, {
       source_project_id,
       target_project_id: project_id,

@@ -1,6 +1,6 @@
 import { JOB_PAGE_SIZE, LARGE_DOCUMENT_PAGE_SIZE } from '../commands/jobs';
 import type { Query } from '../data/query';
-import { queryByProject, type ProjectScope } from '../data/scopeQueries';
+import { queryByProject, queryByWorkspace, type ProjectScope } from '../data/scopeQueries';
 import type { TaskKey } from '../tasks/taskScope';
 
 const PAGE_SIZES = {
@@ -29,4 +29,9 @@ export function queryProjectPage<C extends CopiedCollection>(
 export function queryTaskItemPage(task: TaskKey, afterId: string): Query<'checklist_items'> {
   const query = queryProjectPage('checklist_items', task, afterId);
   return { ...query, where: [['task_id', '==', task.id], ...query.where] };
+}
+
+export function queryJobsOfType(workspaceId: string, type: string): Query<'jobs'> {
+  const query = queryByWorkspace('jobs', workspaceId);
+  return { ...query, where: [...query.where, ['type', '==', type]] };
 }

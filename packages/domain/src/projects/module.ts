@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { listRemovedFiles, type RemovedFiles } from '../attachments/removedFiles';
 import { defineCommand, type FeatureModule, type JobDefinition } from '../commands/definitions';
 import { deletePage, enqueueJob } from '../commands/jobs';
-import { copyProject, copyProjectJob } from '../copying/copyProject';
+import { Refusal } from '../commands/Refusal';
+import { copyProject, copyProjectJob, listRunningCopies } from '../copying/copyProject';
 import { queryByProject, type ProjectScope } from '../data/scopeQueries';
 import { PROJECT_COLLECTIONS } from '../model/collections';
 import { purgeProjectNotifications } from '../notifications/purgeNotifications';
@@ -66,6 +67,9 @@ const deleteProject = defineCommand({
   summary: 'Delete a project',
   apply(context, { project_id }): RemovedFiles {
     const project = requireProject(context, project_id);
+    if (listRunningCopies(context).some(copy => copy.source_project_id === project_id)) {
+      throw new Refusal('forbidden', 'This project is still being copied. Try again in a moment.');
+    }
     context.transaction.update('projects', project, { deleted: true, name: '', client_name: null });
     const scope = { workspace_id: context.workspaceId, project_id };
     enqueueJob(context, purgeProjectJob, scope);
