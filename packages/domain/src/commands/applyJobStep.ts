@@ -1,6 +1,7 @@
 import { recordActivity } from '../activity/recordActivity';
 import type { Transaction } from '../data/Transaction';
 import type { Instant } from '../model/base';
+import { notifyOfMoves } from '../notifications/notifyOfTaskChanges';
 import type { WriteContext } from './context';
 import { deriveId } from './deriveId';
 import { JOBS, REACTIONS } from './registry';
@@ -15,6 +16,7 @@ export function applyJobStep(transaction: Transaction, jobId: string, now: Insta
   const context: WriteContext = {
     transaction,
     operationId: deriveId(job.id, `step/${job.step_count}`),
+    actionId: job.action_id,
     jobType: job.type,
     workspaceId: job.workspace_id,
     actorId: job.actor_id,
@@ -23,6 +25,7 @@ export function applyJobStep(transaction: Transaction, jobId: string, now: Insta
   const params = definition.runStep(context, job.params);
   REACTIONS.forEach(react => react(context));
   recordActivity(context, definition.getDeletedNames?.(job.params));
+  notifyOfMoves(context);
 
   if (params === null) transaction.delete('jobs', job);
   else transaction.update('jobs', job, { params, step_count: job.step_count + 1 });

@@ -7,7 +7,7 @@ export interface WriteContext {
   transaction: Transaction;
   /** The id of the command or of the job step. It is the same on every retry. */
   operationId: string;
-  /** The `action_id` of the command, if it has one. */
+  /** The `action_id` of the command or of the job, if it has one. */
   actionId?: string;
   /** The type of the job, in a job step. */
   jobType?: string;

@@ -20,6 +20,7 @@ export function enqueueJob<Params>(
     type: job.type,
     workspace_id: context.workspaceId,
     actor_id: context.actorId,
+    action_id: context.actionId ?? context.operationId,
     params,
     step_count: 0,
   });
