@@ -1,14 +1,12 @@
-import { sumBy } from 'es-toolkit';
 import type { WriteContext } from '../commands/context';
 import { deriveId } from '../commands/deriveId';
 import { Refusal } from '../commands/Refusal';
 import type { NewDocument } from '../data/Transaction';
-import { DAY_MS } from '../days';
+import { DAY_MS, getDayInTimeZone } from '../days';
 import { LIMITS } from '../limits';
 import type { Instant } from '../model/base';
 import type { Invitation, Role } from '../model/member';
 import { requireWorkspace } from '../workspaces/requireWorkspace';
-import { querySentInvitations } from './memberQueries';
 
 export const INVITATION_LIFETIME_DAYS = 7;
 
@@ -26,30 +24,20 @@ export function isInvitationOpen(invitation: Invitation, now: Instant): boolean 
 /** Creates or overwrites the invitation of each of `emails`, within the actor's daily limit. */
 export function sendInvitations(context: WriteContext, emails: string[], role: Role): void {
   const { transaction, workspaceId, actorId, now } = context;
-  const utcDayStart = now - (now % DAY_MS);
-  const recentInvitations = transaction.query(querySentInvitations(actorId, utcDayStart));
-  const recentSendCount = sumBy(recentInvitations, invitation => invitation.send_count);
-  if (recentSendCount + emails.length > LIMITS.invitationsPerDay) {
-    throw new Refusal('limit', DAILY_LIMIT_MESSAGE);
-  }
+  addToDailyCount(context, emails.length);
 
   const workspace = requireWorkspace(context);
-  const sendCountsById = new Map(recentInvitations.map(({ id, send_count }) => [id, send_count]));
-  const invitations = emails.map((email): NewDocument<'invitations'> => {
-    const id = getInvitationId(workspaceId, email);
-    return {
-      id,
-      workspace_id: workspaceId,
-      workspace_name: workspace.name,
-      email,
-      role,
-      status: 'pending',
-      invited_by: actorId,
-      sent_at: now,
-      send_count: (sendCountsById.get(id) ?? 0) + 1,
-      expires_at: now + INVITATION_LIFETIME_DAYS * DAY_MS,
-    };
-  });
+  const invitations = emails.map((email): NewDocument<'invitations'> => ({
+    id: getInvitationId(workspaceId, email),
+    workspace_id: workspaceId,
+    workspace_name: workspace.name,
+    email,
+    role,
+    status: 'pending',
+    invited_by: actorId,
+    sent_at: now,
+    expires_at: now + INVITATION_LIFETIME_DAYS * DAY_MS,
+  }));
 
   const storedInvitations = transaction.getMany('invitations', invitations);
   invitations.forEach((invitation, index) => {
@@ -57,4 +45,15 @@ export function sendInvitations(context: WriteContext, emails: string[], role: R
     if (stored) transaction.update('invitations', stored, invitation);
     else transaction.create('invitations', invitation);
   });
+}
+
+/** The count is on the profile, because an invitation can be overwritten or go with its workspace. */
+function addToDailyCount({ transaction, actorId, now }: WriteContext, addedCount: number): void {
+  const user = transaction.get('users', { id: actorId });
+  if (!user) throw new Refusal('forbidden', 'This account was deleted');
+  const day = getDayInTimeZone(now, 'UTC');
+  const earlierCount = user.sent_invitations?.day === day ? user.sent_invitations.count : 0;
+  const count = earlierCount + addedCount;
+  if (count > LIMITS.invitationsPerDay) throw new Refusal('limit', DAILY_LIMIT_MESSAGE);
+  transaction.update('users', user, { sent_invitations: { day, count } });
 }

@@ -44,26 +44,14 @@ export function queryUnansweredInvitations(workspaceId: string): Query<'invitati
   return { ...query, where: [...query.where, ['status', 'in', ['pending', 'expired']]] };
 }
 
-/** Selects the invitations that a user sent at or after `since`, in all workspaces. */
-export function querySentInvitations(userId: string, since: Instant): Query<'invitations'> {
-  return {
-    collection: 'invitations',
-    parent: {},
-    where: [
-      ['invited_by', '==', userId],
-      ['sent_at', '>=', since],
-    ],
-  };
-}
-
-/** Selects the invitations that are still `pending` although `now` has reached their expiry. */
-export function queryInvitationsToExpire(now: Instant): Query<'invitations'> {
+/** Selects the `pending` invitations that expire at or before `until`. */
+export function queryInvitationsToExpire(until: Instant): Query<'invitations'> {
   return {
     collection: 'invitations',
     parent: {},
     where: [
       ['status', '==', 'pending'],
-      ['expires_at', '<=', now],
+      ['expires_at', '<=', until],
     ],
   };
 }

@@ -27,7 +27,5 @@ export interface Invitation extends BaseDocument {
   /** The user id of the admin who last sent it. */
   invited_by: string;
   sent_at: Instant;
-  /** How often `invited_by` sent it on the UTC day of `sent_at`. The daily limit counts each. */
-  send_count: number;
   expires_at: Instant;
 }
