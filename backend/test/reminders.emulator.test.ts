@@ -1,4 +1,5 @@
 import type { Task } from '@tidelane/domain/model/task';
+import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
 import { range } from 'es-toolkit';
 import { fetchNotifications } from '../../dev/data/notifications';
 import { database } from '../../dev/data/server';
@@ -44,6 +45,16 @@ test('a run that is an hour late, then another, send one reminder', async () => 
   expect(await fetchNotifications(workspace.admin)).toMatchObject([
     { type: 'due_soon', payload: { due_date: DUE_DATE, task_count: 1 } },
   ]);
+});
+
+test('a task that is deleted after the job has read it sends no reminder', async () => {
+  const task = await addDueTask({ due_date: '2011-09-10' });
+  jest.spyOn(database, 'runTransaction').mockImplementationOnce(async update => {
+    await workspace.admin.execute(workspace.id, 'task.delete', getTaskReference(task));
+    return database.runTransaction(update);
+  });
+  await runJobAt('2011-09-09T09:00Z');
+  expect(await fetchRemindedDates()).toEqual([]);
 });
 
 test('a new deadline gives a new reminder', async () => {

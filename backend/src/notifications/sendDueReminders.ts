@@ -1,5 +1,6 @@
 import { deriveId } from '@tidelane/domain/commands/deriveId';
 import { decodeSnapshot } from '@tidelane/domain/data/codec';
+import { matchesQuery } from '@tidelane/domain/data/query';
 import type { Transaction } from '@tidelane/domain/data/Transaction';
 import { queryAssignableMembers } from '@tidelane/domain/members/memberQueries';
 import type { Day, Instant } from '@tidelane/domain/model/base';
@@ -35,7 +36,8 @@ export async function sendDueReminders(now: Instant): Promise<void> {
     const soloMemberIds = await fetchSoloMemberIds(tasks.filter(isUnassigned));
     const reminders = tasks.flatMap(task => listReminders(task, soloMemberIds));
     await runDomainTransaction(transaction => {
-      const events = filterDueReminders(transaction, reminders, now).map(convertToEvent);
+      const dueReminders = filterDueReminders(transaction, reminders, now);
+      const events = filterCurrentReminders(transaction, dueReminders).map(convertToEvent);
       notifyMembers(transaction, events, now);
     });
     page = await query.startAfter(page.docs.at(-1)).get();
@@ -85,6 +87,18 @@ function filterDueReminders(
     const project = projects[index];
     if (!user || !project || project.archived || project.deleted) return false;
     return isReminderDue(dueDate, user.time_zone, now);
+  });
+}
+
+/** The page was read outside `transaction`, so a task may have been deleted or changed since. */
+function filterCurrentReminders(transaction: Transaction, reminders: Reminder[]): Reminder[] {
+  const tasks = transaction.getMany(
+    'tasks',
+    reminders.map(({ task }) => task),
+  );
+  return reminders.filter(({ dueDate }, index) => {
+    const task = tasks[index];
+    return task && matchesQuery(task, queryTasksDueIn({ from: dueDate, to: dueDate }));
   });
 }
 
