@@ -139,6 +139,18 @@ test('the sole admin of workspaces with other members is refused, with their nam
   expect(await fetchDocument('users', admin)).toBeDefined();
 });
 
+test('deleting an unverified account keeps the invitations to its address', async () => {
+  const workspace = await createTestWorkspace();
+  const account = await createTestAccount({ isEmailVerified: false });
+  const emails = [account.email];
+  await workspace.admin.execute(workspace.id, 'invitation.send', { emails, role: 'member' });
+
+  await account.callFunction(DELETE_ACCOUNT_CALLABLE, {});
+  await waitForCleanup(account);
+
+  expect(await workspace.fetchAll('invitations')).toMatchObject([{ status: 'pending' }]);
+});
+
 test('a sign-in from an hour ago is refused', async () => {
   const { id, email } = await createTestAccount();
   const authTime = Date.now() - 60 * 60 * 1000;

@@ -31,12 +31,16 @@ export async function requestAccountDeletion(
       fetchDocuments(queryByWorkspace('attachments', workspace_id)),
     ),
   );
-  await startAccountDeletion(account.id, account.email);
+  await startAccountDeletion(account);
   return { removed_storage_keys: attachments.flat().map(attachment => attachment.storage_key) };
 }
 
 /** Deletes the profile and commits the job that removes the rest. A repeated call is safe. */
-export function startAccountDeletion(userId: string, email: string): Promise<void> {
+export function startAccountDeletion({
+  id: userId,
+  email,
+  isEmailVerified,
+}: Account): Promise<void> {
   const operationId = randomUUID();
   return runDomainTransaction((transaction, now) => {
     const user = transaction.get('users', { id: userId });
@@ -48,7 +52,7 @@ export function startAccountDeletion(userId: string, email: string): Promise<voi
       workspaceId: NO_WORKSPACE_ID,
       actorId: userId,
     };
-    enqueueJob(context, purgeAccountJob, { email });
+    enqueueJob(context, purgeAccountJob, { email: isEmailVerified ? email : null });
   });
 }
 

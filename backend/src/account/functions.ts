@@ -10,8 +10,15 @@ import { isAccountDeleted } from './isAccountDeleted';
 
 const PROFILE_TRIGGER_OPTIONS = { document: 'users/{userId}', retry: true } as const;
 
-export const propagateProfile = onDocumentUpdated(PROFILE_TRIGGER_OPTIONS, event =>
-  copyProfileToMemberships(event.params.userId),
+export const propagateProfile = onDocumentUpdated(
+  PROFILE_TRIGGER_OPTIONS,
+  async ({ data, params }) => {
+    const hasChanged = (field: string): boolean =>
+      data?.before.get(field) !== data?.after.get(field);
+    if (hasChanged('display_name') || hasChanged('avatar_url')) {
+      await copyProfileToMemberships(params.userId);
+    }
+  },
 );
 
 export const deleteAccount = defineCallable(z.strictObject({}), (_input, account, authTime) =>
@@ -32,4 +39,6 @@ export const finishAccountDeletion = onDocumentDeleted(PROFILE_TRIGGER_OPTIONS, 
 /** Covers a `deleteUser` call without `deleteAccount`. */
 export const cleanUpDeletedUser = runWith({ failurePolicy: true })
   .auth.user()
-  .onDelete(({ uid, email = '' }) => startAccountDeletion(uid, email.toLowerCase()));
+  .onDelete(({ uid, email = '', emailVerified }) =>
+    startAccountDeletion({ id: uid, email: email.toLowerCase(), isEmailVerified: emailVerified }),
+  );

@@ -17,8 +17,11 @@ const USER_COLLECTIONS = COLLECTIONS.filter(
   collection => COLLECTION_PARENTS[collection] === 'user',
 );
 
-/** Removes the memberships, name, email and own documents of the job's actor. */
-export const purgeAccountJob: JobDefinition<{ email: string }> = {
+/**
+ * Removes the memberships, name, email and own documents of the job's actor. `email` is null unless
+ * it was verified, because the invitations to that address may be someone else's.
+ */
+export const purgeAccountJob: JobDefinition<{ email: string | null }> = {
   type: 'account.purge',
   runStep(context, params) {
     // Each stage returns whether it has more to do, and runs once those before it are done.
@@ -62,7 +65,7 @@ function removeNameFromNotifications({ transaction, actorId }: WriteContext): bo
   return notifications.length === JOB_PAGE_SIZE;
 }
 
-function deletePersonalDocuments(context: WriteContext, email: string): boolean {
+function deletePersonalDocuments(context: WriteContext, email: string | null): boolean {
   const userQueries = USER_COLLECTIONS.map(collection => queryByUser(collection, context.actorId));
-  return deletePage(context, [queryInvitationsTo(email), ...userQueries]);
+  return deletePage(context, email ? [queryInvitationsTo(email), ...userQueries] : userQueries);
 }
