@@ -28,6 +28,7 @@ const VALID_REQUESTS = {
     sent_at: Date.now(),
     commands: [buildCommand(own.workspaceId, 'workspace.rename', { name: 'Studio' })],
   }),
+  getAccountStatus: () => ({ user_id: actor.id }),
   getReport: () =>
     createReportRequest(
       own.workspaceId,
