@@ -1,3 +1,4 @@
+import { TASK_CONTENT_COLLECTIONS } from '@tidelane/domain/model/collections';
 import { keyBy, sumBy } from 'es-toolkit';
 import { checkEach, type Check } from './Check';
 import type { ServerState } from './serverState';
@@ -49,13 +50,6 @@ function checkTaskReferences({ listDocuments }: ServerState): Check[] {
 function checkTaskContent({ listDocuments }: ServerState): Check[] {
   const tasks = listDocuments('tasks').filter(task => !task.deleted);
   const taskIds = new Set(tasks.map(task => task.id));
-  const contentCollections = [
-    'subtasks',
-    'checklist_items',
-    'comments',
-    'attachments',
-    'plans',
-  ] as const;
   return [
     checkEach('Counts on cards match their documents', tasks, task => {
       const subtasks = listDocuments('subtasks').filter(({ task_id }) => task_id === task.id);
@@ -68,7 +62,7 @@ function checkTaskContent({ listDocuments }: ServerState): Check[] {
     }),
     checkEach(
       'No content outlives its task',
-      contentCollections.flatMap(collection => listDocuments(collection)),
+      TASK_CONTENT_COLLECTIONS.flatMap(collection => listDocuments(collection)),
       ({ task_id }) => taskIds.has(task_id),
     ),
   ];

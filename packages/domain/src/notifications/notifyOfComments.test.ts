@@ -18,7 +18,9 @@ function createFixture(memberIds: string[]) {
 
 test('an edit reaches the notifications of members, and not those of former members', () => {
   const { workspace, reference } = createFixture(['jo', 'sam']);
-  workspace.execute('member.remove', { user_id: 'sam' });
+  // `member.remove` would purge the notification.
+  const member = workspace.listDocuments('members').find(({ id }) => id === 'sam');
+  workspace.runSeed('ana', ({ transaction }) => transaction.delete('members', member));
 
   workspace.execute('comment.edit', { ...reference, body: 'The new rate is 90' });
 
