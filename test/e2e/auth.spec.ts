@@ -29,6 +29,19 @@ test.describe('signed out', () => {
     await expect(page.getByRole('alert')).toHaveText('Google sign-in was canceled.');
   });
 
+  test('each attempt replaces the error of the previous one', async ({ page }) => {
+    const credentials = { email: 'nobody@tidelane.test', password: 'wrong-password' };
+    await submitSignIn(page, credentials);
+    await page.getByRole('alert').waitFor();
+
+    await getButton(page, 'Continue with Google').tap();
+    await getButton(page, 'Cancel').tap();
+    await expect(page.getByRole('alert')).toHaveText(['Google sign-in was canceled.']);
+
+    await submitSignIn(page, credentials);
+    await expect(page.getByRole('alert')).toHaveText(['The email or password is wrong.']);
+  });
+
   test('a wrong password shows an inline error', async ({ page }) => {
     const { email } = await createTestAccount();
     await submitSignIn(page, { email, password: 'wrong-password' });

@@ -7,10 +7,15 @@ import { Divider } from '../../ui/Divider';
 import { requestGoogleCredential } from './authActions';
 import { AuthErrorNotice } from './AuthErrorNotice';
 
+interface GoogleSignInSectionProps {
+  onAttempt(): void;
+}
+
 /** The Google button with its error, and the divider before the email form. */
-export function GoogleSignInSection(): ReactElement {
+export function GoogleSignInSection({ onAttempt }: GoogleSignInSectionProps): ReactElement {
   const { firebase, device } = useServices();
   const signIn = useMutation({
+    onMutate: onAttempt,
     mutationFn: async () =>
       signInWithCredential(firebase.auth, await requestGoogleCredential(device.googleSignIn)),
   });

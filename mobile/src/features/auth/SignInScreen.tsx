@@ -38,7 +38,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           message="Your session has ended. Sign in again, and any unsent changes will sync."
         />
       )}
-      <GoogleSignInSection />
+      {/* The key clears Google's error when the form is submitted. */}
+      <GoogleSignInSection key={form.formState.submitCount} onAttempt={signIn.reset} />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
         control={form.control}

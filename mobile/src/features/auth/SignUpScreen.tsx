@@ -29,7 +29,8 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       footerText="Already have an account?"
       footerAction={{ label: 'Sign in', onPress: navigation.goBack }}
     >
-      <GoogleSignInSection />
+      {/* The key clears Google's error when the form is submitted. */}
+      <GoogleSignInSection key={form.formState.submitCount} onAttempt={registration.reset} />
       <FormTextField
         control={form.control}
         name="name"
