@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { range, sortBy } from 'es-toolkit';
 import Papa from 'papaparse';
-import { generateCsv } from '../../test/importSamples';
+import { generateCsv, previewContent } from '../../test/importSamples';
 import { MemoryImporter } from '../../test/MemoryImporter';
 
 async function importRows(rows) {
@@ -10,6 +10,11 @@ async function importRows(rows) {
   await importer.importContent(Papa.unparse(rows));
   return importer;
 }
+
+test('the note on an unknown assignee says how to keep them', () => {
+  const [note] = previewContent('Title,Owner\nBrief,Zoe').notes;
+  expect(note.message).toContain('import after they join');
+});
 
 describe('the completion of a done row', () => {
   test('is on its past deadline when the row has no completion date', async () => {

@@ -101,7 +101,11 @@ function matchPeople(
   for (const value of uniq(people)) {
     const member = findMember(value);
     if (!member) {
-      extras.push({ name, value, problem: 'could not be matched to a member' });
+      extras.push({
+        name,
+        value,
+        problem: 'matches no member (to assign someone, import after they join)',
+      });
     } else if (!hasPermission(member.role, 'edit_tasks')) {
       extras.push({ name, value, problem: 'is a viewer and cannot be assigned' });
     } else if (userIds.size === LIMITS.assigneesPerTask) {
