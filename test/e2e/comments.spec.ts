@@ -9,6 +9,7 @@ import {
   getButton,
   getButtonByPrefix,
   getField,
+  getVisibleText,
   signIn,
 } from './support/navigation';
 import { getBell } from './support/notifications';
@@ -62,6 +63,7 @@ test.describe('comments', { tag: '@inside' }, () => {
     await getButtonByPrefix(page, 'Jo Silva commented').click();
 
     await expect(page.getByRole('article')).toBeInViewport();
+    await expect(getVisibleText(page, 'Brief').first()).toBeInViewport();
     await expect(page.getByRole('tab', { name: 'Comments' })).toBeInViewport({ ratio: 1 });
   });
 

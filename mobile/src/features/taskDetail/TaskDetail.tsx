@@ -35,6 +35,7 @@ export function TaskDetail({
   const header = (
     <ScreenHeader
       title={isPane || !projectName ? 'Task' : projectName}
+      subtitle={section && state.status === 'ready' ? state.task.title : null}
       onBack={isPane ? undefined : onClose}
       actions={
         <>
