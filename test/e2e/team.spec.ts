@@ -112,6 +112,17 @@ test.describe('who is doing what', { tag: '@people' }, () => {
     await expect(getHeading(page, 'Later')).toBeVisible();
   });
 
+  test('a task is rescheduled from the Overdue list', async ({ page }) => {
+    const { workspace } = await createTeam();
+    await openWorkspace(page, workspace);
+    await getButtonByPrefix(page, 'Overdue').click();
+
+    await getButton(page, 'Change the deadline of Emails').click();
+    await chooseMenuItem(page, 'Tomorrow');
+
+    await expect(getHeading(page, 'Nothing is overdue')).toBeVisible();
+  });
+
   test('an offline viewer sees a shared task under both people and once in the totals', async ({
     page,
     context,

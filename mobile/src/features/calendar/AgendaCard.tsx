@@ -1,11 +1,10 @@
 import type { Task } from '@tidelane/domain/model/task';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../ui/createStyles';
-import { IconButton } from '../../ui/IconButton';
 import { Draggable } from '../drag/Draggable';
 import type { LiftItem } from '../drag/useDrag';
+import { DeadlineCornerButton } from '../tasks/DeadlineCornerButton';
 import { TaskCard } from '../tasks/TaskCard';
 
 /** The props that every card of the list shares. */
@@ -42,16 +41,7 @@ export const AgendaCard = memo(function AgendaCard({
       >
         <TaskCard task={task} isProjectShown={isProjectShown} hasCornerButton={!isReadOnly} />
       </Draggable>
-      {!isReadOnly && (
-        <IconButton
-          icon={CalendarClock}
-          label={`Change the deadline of ${task.title}`}
-          color="muted"
-          size="md"
-          onPress={() => onChangeDeadline(task)}
-          style={styles.cornerButton}
-        />
-      )}
+      {!isReadOnly && <DeadlineCornerButton task={task} onPress={onChangeDeadline} />}
     </View>
   );
 });
@@ -59,5 +49,4 @@ export const AgendaCard = memo(function AgendaCard({
 const useStyles = createStyles(({ opacities, spacing }) => ({
   row: { paddingBottom: spacing.sm },
   lifted: { opacity: opacities.disabled },
-  cornerButton: { position: 'absolute', top: 0, right: 0 },
 }));

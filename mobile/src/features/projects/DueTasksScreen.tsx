@@ -1,11 +1,15 @@
 import { formatCount } from '@tidelane/domain/formatCount';
+import type { Task } from '@tidelane/domain/model/task';
 import { sortBy } from 'es-toolkit';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../store/routes';
+import { useDocuments } from '../../store/useDocuments';
+import { usePermission } from '../../store/useWorkspace';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { DeadlineSheet } from '../calendar/DeadlineSheet';
 import { TaskList } from '../tasks/TaskList';
 import { useDueTasks } from './useDueTasks';
 
@@ -19,6 +23,11 @@ export function DueTasksScreen({ navigation, route }: ScreenProps<'DueTasks'>): 
   const { title, emptyTitle } = TEXTS[route.params.kind];
   const tasks = useDueTasks()[route.params.kind];
   const sortedTasks = useMemo(() => sortBy(tasks, ['due_date', 'title']), [tasks]);
+  const canEdit = usePermission('edit_tasks');
+  const [editedTaskId, setEditedTaskId] = useState<string>();
+  const editedTask = useDocuments(tables => tables.tasks.get(editedTaskId ?? ''));
+  const editDeadline = (task: Task): void => setEditedTaskId(task.id);
+
   return (
     <Screen
       header={
@@ -30,7 +39,7 @@ export function DueTasksScreen({ navigation, route }: ScreenProps<'DueTasks'>): 
       }
     >
       {tasks.length > 0 ? (
-        <TaskList tasks={sortedTasks} />
+        <TaskList tasks={sortedTasks} onChangeDeadline={canEdit ? editDeadline : undefined} />
       ) : (
         <EmptyState
           icon={CalendarCheck}
@@ -38,6 +47,7 @@ export function DueTasksScreen({ navigation, route }: ScreenProps<'DueTasks'>): 
           message="Open tasks with a deadline show up here."
         />
       )}
+      {editedTask && <DeadlineSheet task={editedTask} onClose={() => setEditedTaskId(undefined)} />}
     </Screen>
   );
 }
