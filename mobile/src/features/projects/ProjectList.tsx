@@ -49,7 +49,7 @@ export function ProjectList({
       ListHeaderComponent={
         <View style={styles.header}>
           <DueStats />
-          <SectionHeader title="Projects" action={createAction} />
+          <SectionHeader title="Projects" action={createAction} style={styles.heading} />
         </View>
       }
       renderItem={({ item: row }) => (
@@ -79,7 +79,8 @@ export function ProjectList({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   header: { gap: spacing.sm, paddingBottom: spacing.xs },
+  heading: { alignContent: 'center', minHeight: sizes.touchTarget },
   row: { paddingBottom: spacing.md },
 }));

@@ -1,5 +1,5 @@
 import { countOverdue } from '@tidelane/domain/team/load';
-import { spacing } from '@tidelane/theme';
+import { sizes, spacing } from '@tidelane/theme';
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,
   },
   totals: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
