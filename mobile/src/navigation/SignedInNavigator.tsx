@@ -8,6 +8,7 @@ import { useReadUntilSync } from '../features/notifications/useReadUntilSync';
 import { useTimeZoneSync } from '../features/settings/useTimeZoneSync';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { useRefusalToasts } from '../features/sync/useRefusalToasts';
+import { CorrectionSheet } from '../features/time/entries/CorrectionSheet';
 import { RunningTimerBar } from '../features/time/RunningTimerBar';
 import { TimerWatcher } from '../features/time/TimerWatcher';
 import { useOpenWorkspaceId } from '../store/useWorkspace';
@@ -42,6 +43,7 @@ export function SignedInNavigator(): ReactElement {
       <StackNavigator key={workspaceId} screens={workspaceId ? WORKSPACE_SCREENS : ACCOUNT_SCREENS}>
         <LinkHandler />
         <TimerWatcher />
+        <CorrectionSheet />
       </StackNavigator>
     </ScreenBannerContext>
   );

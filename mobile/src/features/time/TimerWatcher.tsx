@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useLiveQuery } from '../../store/useLiveQuery';
 import { useUserId } from '../../store/useSession';
 import { useOpenWorkspaceId, useWorkspace } from '../../store/useWorkspace';
-import { CorrectionSheet } from './entries/CorrectionSheet';
 import { useRecentEntries } from './useLiveEntries';
 
 /** Keeps the user's timer in the local copy, with or without an open workspace. */
@@ -15,8 +14,8 @@ export function TimerWatcher(): ReactElement | null {
 }
 
 /** Keeps every running entry and the user's recent ones in the local copy, also for offline use. */
-function WorkspaceEntryWatcher(): ReactElement {
+function WorkspaceEntryWatcher(): null {
   useLiveQuery(queryRunningEntries(useWorkspace().id));
   useRecentEntries();
-  return <CorrectionSheet />;
+  return null;
 }
