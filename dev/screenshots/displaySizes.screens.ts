@@ -15,6 +15,7 @@ const DISPLAYS = [
   { name: 'small', device: 'phone', viewport: SMALL_PHONE_VIEWPORT },
   { name: 'large-text', device: 'phone', viewport: PHONE_VIEWPORT, fontScale: 2 },
   { name: 'portrait', device: 'tablet', viewport: PORTRAIT_TABLET_VIEWPORT },
+  { name: 'large-text', device: 'tablet', viewport: PORTRAIT_TABLET_VIEWPORT, fontScale: 2 },
 ];
 
 for (const { name, device, viewport, fontScale } of DISPLAYS) {

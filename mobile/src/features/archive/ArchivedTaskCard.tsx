@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 import { TaskFact } from '../tasks/TaskFact';
 import { useOpenTask } from '../tasks/useOpenTask';
@@ -24,6 +25,7 @@ export function ArchivedTaskCard({ task, canRestore }: ArchivedTaskCardProps): R
   const openTask = useOpenTask();
   const setTaskArchived = useSetTaskArchived();
   const column = useDocuments(tables => tables.columns.get(task.column_id));
+  const isLargeText = useIsLargeText();
   const restoreButton = canRestore && (
     <Button
       variant="tinted"
@@ -36,16 +38,22 @@ export function ArchivedTaskCard({ task, canRestore }: ArchivedTaskCardProps): R
   );
   return (
     <Card padding="rows">
-      <ListRow title={task.title} actions={restoreButton} onPress={() => openTask(task)}>
+      <ListRow
+        title={task.title}
+        actions={!isLargeText && restoreButton}
+        onPress={() => openTask(task)}
+      >
         <View style={styles.facts}>
           <Pill {...PRIORITY_STYLES[task.priority]} />
           {column && <TaskFact icon={Columns3} text={column.name} />}
         </View>
       </ListRow>
+      {isLargeText && <View style={styles.buttonRow}>{restoreButton}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  buttonRow: { flexDirection: 'row', marginBottom: spacing.sm },
 });

@@ -5,11 +5,17 @@ import type { DerivedValue } from 'react-native-reanimated';
 import { useDayFormat } from '../../store/useDayFormat';
 import { createStyles } from '../../ui/createStyles';
 import { Text } from '../../ui/Text';
+import { GRID_MAX_FONT_SCALE } from './dayCellProps';
 import type { LiftedTask } from './useCalendarDrag';
 import { useSharedValueState } from './useSharedValueState';
 
 const WIDTH = 180;
 const DISTANCE_ABOVE_FINGER = 96;
+const LINE_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: GRID_MAX_FONT_SCALE,
+} as const;
 
 interface DragLabelProps extends LiftedTask {
   targetDay: DerivedValue<Day | null>;
@@ -23,10 +29,10 @@ export function DragLabel({ task, touchOffset, targetDay }: DragLabelProps): Rea
   const position = { left: touchOffset.x - WIDTH / 2, top: touchOffset.y - DISTANCE_ABOVE_FINGER };
   return (
     <View style={[styles.label, position]}>
-      <Text variant="captionStrong" align="center" numberOfLines={1}>
+      <Text variant="captionStrong" {...LINE_PROPS}>
         {task.title}
       </Text>
-      <Text variant="caption" color={day ? 'brand' : 'muted'} align="center" numberOfLines={1}>
+      <Text variant="caption" color={day ? 'brand' : 'muted'} {...LINE_PROPS}>
         {day ? formatDay(day, 'weekdayDayMonth') : 'Drop on a day'}
       </Text>
     </View>

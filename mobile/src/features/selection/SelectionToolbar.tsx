@@ -47,7 +47,12 @@ export function SelectionToolbar({ projectId }: SelectionToolbarProps): ReactEle
     >
       <View style={styles.content}>
         <View style={styles.summary}>
-          <Text aria-live="polite" variant="bodyStrong" style={styles.count}>
+          <Text
+            aria-live="polite"
+            variant="bodyStrong"
+            maxFontSizeMultiplier={1.5}
+            style={styles.count}
+          >
             {tasks.length > 0 ? `${tasks.length} selected` : 'Tap cards to select them'}
           </Text>
           <Button

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextColor } from '../../ui/getTextColor';
 import { Text } from '../../ui/Text';
+import { GRID_MAX_FONT_SCALE } from '../calendar/dayCellProps';
 
 interface BarLabelProps {
   text: string;
@@ -19,7 +20,7 @@ export function BarLabel({ text, color, left }: BarLabelProps): ReactElement {
         variant="captionStrong"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
         style={styles.text}
       >
         {text}

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../ui/createStyles';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
+import { GRID_MAX_FONT_SCALE } from '../calendar/dayCellProps';
 import type { LiftItem } from '../drag/useDrag';
 import { AxisGuides } from './AxisGuides';
 import { CHART_PADDING, type Axis } from './barGeometry';
@@ -33,7 +34,13 @@ export const TimelineList = memo(function TimelineList({
     if (item.kind === 'task') return <TimelineRow {...rowProps} task={item.task} />;
     return (
       <View style={[styles.group, index > 0 && styles.divider]}>
-        <Text role="heading" variant="overline" color="muted" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="overline"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        >
           {item.name}
         </Text>
       </View>

@@ -7,6 +7,7 @@ import { useRegion } from '../../store/useRegion';
 import { useToday } from '../../store/useToday';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
+import { GRID_MAX_FONT_SCALE } from '../calendar/dayCellProps';
 import { PeriodButtons } from '../calendar/PeriodButtons';
 import type { TimelineOptions } from './timelineOptions';
 import type { TimelinePeriod } from './useTimelinePeriod';
@@ -38,7 +39,13 @@ export function TimelineToolbar({
   return (
     <View style={styles.toolbar}>
       <View style={[styles.group, styles.period]}>
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {formatPeriod(period.range, locale)}
         </Text>
         <PeriodButtons

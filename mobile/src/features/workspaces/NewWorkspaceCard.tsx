@@ -36,7 +36,7 @@ export function NewWorkspaceCard({ onCreated }: NewWorkspaceCardProps): ReactEle
         control={form.control}
         name="name"
         label="New workspace"
-        placeholder="Your team or company"
+        placeholder="Team or company"
         autoCapitalize="words"
         onSubmitEditing={submitForm}
       />

@@ -20,7 +20,13 @@ export function DropdownHeader({
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <Text variant="overline" color="muted" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="overline"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Text>
         <Button {...closeAction} variant="ghost" size="small" />

@@ -8,6 +8,7 @@ import { CardSegment } from '../../../ui/CardSegment';
 import { IconButton } from '../../../ui/IconButton';
 import { Pill } from '../../../ui/Pill';
 import { Text } from '../../../ui/Text';
+import { GRID_MAX_FONT_SCALE } from './useGridLayout';
 
 interface CellTitleProps {
   title: string;
@@ -20,7 +21,12 @@ export function CellTitle({ title, cell, onCollapse }: CellTitleProps): ReactEle
   const countText = formatCount(cell.tasks.length, 'task');
   return (
     <CardSegment style={styles.row}>
-      <Text role="heading" variant="bodyStrong" style={styles.title}>
+      <Text
+        role="heading"
+        variant="bodyStrong"
+        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       {cell.isHeavy ? (
