@@ -49,7 +49,7 @@ test.describe('reports', { tag: '@time' }, () => {
     await expect(getReportTile(page, 'Hours')).toHaveAccessibleName(/ 4.5 3.5 more than before/);
     await expect(getReportTile(page, 'Billable')).toHaveAccessibleName(/ 3.0 1.5 not billable/);
     await expect(getButton(page, 'João Silva 1.5 h 0.0 hours billable')).toBeVisible();
-    await expect(getButton(page, 'Ana Lima: 1 task completed')).toBeVisible();
+    await expect(getButton(page, 'Ana Lima 1 completed')).toBeVisible();
     await getButton(page, 'Client').click();
     await chooseRadio(page, 'Harbor Coffee');
     await expect(getReportTile(page, 'Hours')).toHaveAccessibleName(/ 3.0 2.0 more than before/);
