@@ -1,4 +1,5 @@
 import type { Task } from '@tidelane/domain/model/task';
+import type { TimerState } from '@tidelane/domain/model/timeEntry';
 import { getTaskReference } from '@tidelane/domain/tasks/requireTask';
 import { formatDuration } from '@tidelane/domain/time/durations';
 import { exceedsReviewThreshold } from '@tidelane/domain/time/entryRules';
@@ -22,8 +23,15 @@ export function useTimerActions(): TimerActions {
   const { tables } = useSession().documents;
   const { dispatch } = useCommands();
 
+  function dispatchStop({ workspace_id, project_id, entry_id }: TimerState): string | null {
+    return dispatch('timer.stop', { project_id, entry_id }, { workspaceId: workspace_id });
+  }
+
   function startTimer(task: Task): void {
-    if (selectRunningTimer(tables.getState())?.task_id === task.id) return;
+    const timer = selectRunningTimer(tables.getState());
+    if (timer?.task_id === task.id) return;
+    // `timer.start` stops it too, but not when the server refuses that command.
+    if (timer) dispatchStop(timer);
     dispatch('timer.start', {
       ...getTaskReference(task),
       entry_id: createUuid(),
@@ -34,14 +42,12 @@ export function useTimerActions(): TimerActions {
 
   function stopTimer(): void {
     const timer = selectRunningTimer(tables.getState());
-    if (!timer) return;
-    const { workspace_id, project_id, entry_id } = timer;
-    if (!dispatch('timer.stop', { project_id, entry_id }, { workspaceId: workspace_id })) return;
+    if (!timer || !dispatchStop(timer)) return;
     const seconds = getElapsedSeconds(timer.started_at, Date.now());
     const message = `Logged ${formatDuration(seconds)}`;
     if (!exceedsReviewThreshold(seconds)) return showToast({ message });
     // The local copy lacks the entry of a timer in another workspace.
-    const entry = tables.getState().time_entries.get(entry_id);
+    const entry = tables.getState().time_entries.get(timer.entry_id);
     showToast({
       message: `${message}, flagged for review`,
       action: entry && { label: 'Correct', onPress: () => openCorrection(entry) },
