@@ -40,6 +40,8 @@ export function useReadUntilSync(): void {
     queryFn: readUntil ? () => writeReadMarks(firestore, userId, readUntil) : skipToken,
     enabled: useIsConnected(),
     retry: true,
+    // A notification that gains a task is unread again, so the same `readUntil` can recur.
+    gcTime: 0,
   });
 
   useEffect(() => {
