@@ -8,9 +8,7 @@ const NO_IDS: string[] = [];
 
 /** Returns the ids that are saved under `name` on this device, and the function that toggles one. */
 export function useSavedIds(name: string): [string[], (id: string) => void] {
-  const collapsedIds = useSavedValue(name, idsSchema) ?? NO_IDS;
-  const toggleCollapsed = useStableCallback((id: string) =>
-    setSavedValue(name, xor(collapsedIds, [id])),
-  );
-  return [collapsedIds, toggleCollapsed];
+  const savedIds = useSavedValue(name, idsSchema) ?? NO_IDS;
+  const toggleId = useStableCallback((id: string) => setSavedValue(name, xor(savedIds, [id])));
+  return [savedIds, toggleId];
 }
