@@ -45,7 +45,7 @@ test('normalizes image/jpg to image/jpeg', async () => {
   await expect(pickImage(libraryOptions)).resolves.toHaveProperty('mime', 'image/jpeg');
 });
 
-test('resolves to null when the picker is cancelled', async () => {
+test('resolves to null when the picker is canceled', async () => {
   launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
 
   await expect(pickImage(libraryOptions)).resolves.toBeNull();

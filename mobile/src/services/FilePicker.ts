@@ -13,7 +13,7 @@ export interface ImageOptions {
 
 export type ImageFormat = 'jpeg' | 'png';
 
-/** The device's camera, photo library and document picker. A cancelled prompt resolves to null. */
+/** The device's camera, photo library and document picker. A canceled prompt resolves to null. */
 export interface FilePicker {
   pickImage(options: ImageOptions): Promise<LocalFile | null>;
   pickDocument(): Promise<LocalFile | null>;

@@ -15,7 +15,7 @@ import type { Strip } from './useDropStrip';
 export interface DropResolver<Target> {
   /** Returns plain data that describes the current drop target, or null when there is none. */
   getTarget(): Target | null;
-  /** Returns where the item settles, or null to fade it out. A cancelled drag has no `target`. */
+  /** Returns where the item settles, or null to fade it out. A canceled drag has no `target`. */
   getDestination?(target: Target | null): Point | null;
 }
 
@@ -25,7 +25,7 @@ interface DragAreaProps<Item, Target> extends DropResolver<Target> {
   strip?: Strip;
   /** Renders the copy of the item that follows the finger. */
   renderLifted(item: Item): ReactNode;
-  /** Not called for a cancelled drag or a release without a target. */
+  /** Not called for a canceled drag or a release without a target. */
   onDrop(item: Item, target: Target): void;
   children: ReactNode;
 }

@@ -44,7 +44,7 @@ export function useDragGesture(
           else manager.fail();
         })
         .onTouchesCancelled((_event, manager) => {
-          // Failing reports the touches as cancelled again.
+          // Failing reports the touches as canceled again.
           if (!touchOrigin.get()) return;
           touchOrigin.set(null);
           manager.fail();

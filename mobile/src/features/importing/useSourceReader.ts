@@ -14,7 +14,7 @@ function describeError(error: Error): string {
     : 'This could not be read. Save it to this device as CSV and try again.';
 }
 
-/** Passes the result of `readSource` to `onRead`. A null result means that the user cancelled. */
+/** Passes the result of `readSource` to `onRead`. A null result means that the user canceled. */
 export function useSourceReader(
   readSource: () => Promise<ImportSource | null>,
   onRead: (source: ImportSource) => void,
