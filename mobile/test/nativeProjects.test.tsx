@@ -27,6 +27,15 @@ test('the iOS version equals the version in package.json', () => {
   expect(new Set(versionSettings)).toEqual(new Set([`MARKETING_VERSION = ${version};`]));
 });
 
+test("the Fresco modules have React Native's Fresco version", () => {
+  const catalog = readProjectFile('../node_modules/react-native/gradle/libs.versions.toml');
+  const [, expectedVersion] = catalog.match(/^fresco = "(.+)"/m);
+
+  const matches = readProjectFile('android/app/build.gradle').matchAll(/fresco:.+:([\d.]+)/g);
+
+  expect(new Set([...matches].map(match => match[1]))).toEqual(new Set([expectedVersion]));
+});
+
 test.each([
   'ios/Tidelane/SceneDelegate.swift',
   'android/app/src/main/java/com/tidelane/app/MainActivity.kt',
