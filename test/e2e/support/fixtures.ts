@@ -11,6 +11,7 @@ import { unmountApps } from './unmountApps';
 const NETWORK_FAILURE_PATTERNS = [
   /^Failed to load resource: /,
   /Could not reach Cloud Firestore backend/,
+  /RPC_ERROR HTTP error has no status/,
 ];
 
 interface Fixtures {
