@@ -1,7 +1,7 @@
 import { difference, uniq } from 'es-toolkit';
 import type { WriteContext } from '../commands/context';
 import { deriveId } from '../commands/deriveId';
-import { queryByTask } from '../data/scopeQueries';
+import { listCommenterIds } from '../comments/listCommenterIds';
 import type { Comment } from '../model/comment';
 import type { Notification } from '../model/notification';
 import type { Task } from '../model/task';
@@ -21,11 +21,10 @@ export function notifyOfComments(context: WriteContext): void {
 
 function notifyOfCreation(context: WriteContext, comment: Comment): void {
   const task = getCommentedTask(context, comment);
-  const comments = context.transaction.query(queryByTask('comments', task));
   const recipientIds = [
     ...task.assignee_ids,
     task.created_by,
-    ...comments.map(({ author_id }) => author_id),
+    ...listCommenterIds(context.transaction, task),
     ...comment.mention_ids,
   ];
   notifyRecipients(context, comment, uniq(recipientIds));
