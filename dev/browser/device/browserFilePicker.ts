@@ -39,8 +39,7 @@ export const browserFilePicker: FilePicker = {
   async pickImage({ maxDimension }) {
     const file = await promptForFile('image/*');
     if (!file) return null;
-    const content = maxDimension ? await downscaleImage(file, maxDimension, file.type) : file;
-    return createLocalFile(file.name, content);
+    return createLocalFile(file.name, await downscaleImage(file, maxDimension, file.type));
   },
 
   async pickDocument() {

@@ -15,7 +15,9 @@ export async function pickImage({ source, maxDimension }: ImageOptions): Promise
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   const { assets, didCancel, errorCode, errorMessage } = await launchPicker({
     mediaType: 'photo',
-    ...(maxDimension && { maxWidth: maxDimension, maxHeight: maxDimension, quality: JPEG_QUALITY }),
+    maxWidth: maxDimension,
+    maxHeight: maxDimension,
+    quality: JPEG_QUALITY,
     // Converts HEIC photos to JPEG, which every device can display.
     assetRepresentationMode: 'compatible',
   });

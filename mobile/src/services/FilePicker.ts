@@ -7,14 +7,15 @@ export interface LocalFile {
 
 export interface ImageOptions {
   source: 'camera' | 'library';
-  /** Compresses the image to this longest side, in pixels. Without it the image is not scaled. */
-  maxDimension?: number;
+  /** Longest side of the returned image, in pixels. */
+  maxDimension: number;
 }
 
 export type ImageFormat = 'jpeg' | 'png';
 
 /** The device's camera, photo library and document picker. A canceled prompt resolves to null. */
 export interface FilePicker {
+  /** Returns a downscaled, compressed image. */
   pickImage(options: ImageOptions): Promise<LocalFile | null>;
   pickDocument(): Promise<LocalFile | null>;
   /** Returns an upright copy of an image, with the size and quality of `imageCompression.ts`. */

@@ -40,11 +40,8 @@ const FILE_SOURCES: FileSource[] = [
   {
     label: 'Photos',
     icon: Images,
-    async pickFile(picker) {
-      // On Android the picker's own compression would encode a GIF or a WebP image as JPEG.
-      const file = await picker.pickImage({ source: 'library' });
-      return file && compressImage(picker, file);
-    },
+    // The picker's compression drops a photo's location, which `compressImage` keeps on Android.
+    pickFile: picker => picker.pickImage({ source: 'library', maxDimension: MAX_IMAGE_DIMENSION }),
     failureMessage: 'Could not read that photo. Choose another one.',
   },
   {
