@@ -8,6 +8,7 @@ import { createStyles } from '../ui/createStyles';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useMaxFontScale } from '../ui/useMaxFontScale';
 
 const TABS: Record<keyof TabRoutes, { label: string; icon: IconComponent }> = {
   Projects: { label: 'Projects', icon: SquareKanban },
@@ -29,6 +30,7 @@ interface TabButtonProps {
 /** One destination of the tab bar. */
 export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale(MAX_FONT_SCALE);
   const { label, icon } = TABS[name];
   const color = isSelected ? 'brand' : 'muted';
   return (
@@ -42,7 +44,7 @@ export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProp
       ]}
     >
       <Icon icon={icon} size="lg" color={color} />
-      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Touchable>

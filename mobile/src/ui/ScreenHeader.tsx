@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from './createStyles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useMaxFontScale } from './useMaxFontScale';
 
 interface ScreenHeaderProps {
   /** A string is rendered as the screen's heading; an element replaces the title block. */
@@ -30,6 +31,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale(MAX_FONT_SCALE);
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -41,7 +43,7 @@ export function ScreenHeader({
               role="heading"
               variant="heading"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {title}
             </Text>
@@ -53,7 +55,7 @@ export function ScreenHeader({
               variant="caption"
               color="muted"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {subtitle}
             </Text>

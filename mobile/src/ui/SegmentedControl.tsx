@@ -4,6 +4,7 @@ import { createStyles } from './createStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHaptics } from './useHaptics';
+import { useMaxFontScale } from './useMaxFontScale';
 
 /** Keeps four segments on one line of a phone. */
 const MAX_FONT_SCALE = 1.4;
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale(MAX_FONT_SCALE);
   const playHaptic = useHaptics();
 
   function selectValue(nextValue: Value): void {
@@ -53,7 +55,7 @@ export function SegmentedControl<Value extends string>({
                   variant="captionStrong"
                   color={isSelected ? 'default' : 'muted'}
                   align="center"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  maxFontSizeMultiplier={maxFontScale}
                 >
                   {option.label}
                 </Text>

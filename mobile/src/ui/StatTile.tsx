@@ -5,6 +5,7 @@ import { Card } from './Card';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useMaxFontScale } from './useMaxFontScale';
 import { useTheme } from './useTheme';
 
 interface StatTileProps {
@@ -28,7 +29,8 @@ export function StatTile({
   onPress,
 }: StatTileProps): ReactElement {
   const { typography } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, LABEL_MAX_FONT_SCALE);
+  const maxFontScale = useMaxFontScale(LABEL_MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   // Room for two lines keeps the values of a row of tiles level when one label wraps.
   const minHeight = 2 * typography.overline.lineHeight * fontScale;
   return (
@@ -42,7 +44,7 @@ export function StatTile({
         <Text
           variant="overline"
           color="muted"
-          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}

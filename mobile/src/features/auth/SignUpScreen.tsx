@@ -35,7 +35,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         control={form.control}
         name="name"
         label="Display name"
-        placeholder="How teammates see you"
+        placeholder="Your name"
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"

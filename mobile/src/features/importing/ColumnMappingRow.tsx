@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Select, type SelectOption } from '../../ui/Select';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const ROLE_OPTIONS: SelectOption<ColumnRole>[] = [
   ...FIELDS.map(field => ({ value: field, label: FIELD_LABELS[field] })),
@@ -19,9 +20,10 @@ interface ColumnMappingRowProps {
 
 /** A column of the sheet with its first value, and the field that it fills. */
 export function ColumnMappingRow({ column, onChange }: ColumnMappingRowProps): ReactElement {
+  const isRow = !useIsLargeText();
   return (
-    <View style={styles.row}>
-      <View style={styles.source}>
+    <View style={[styles.mapping, isRow && styles.row]}>
+      <View style={isRow && styles.source}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {column.name}
         </Text>
@@ -35,14 +37,15 @@ export function ColumnMappingRow({ column, onChange }: ColumnMappingRowProps): R
         options={ROLE_OPTIONS}
         value={column.role}
         onChange={onChange}
-        style={styles.role}
+        style={isRow && styles.role}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  mapping: { gap: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   source: { flex: 2 },
   role: { flex: 3 },
 });

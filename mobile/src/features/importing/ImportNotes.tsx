@@ -33,7 +33,8 @@ export function ImportNotes({ notes }: ImportNotesProps): ReactElement {
       items={Object.entries(groupBy(notes, note => note.location))}
       getKey={([location]) => location}
       renderCard={([location, rowNotes]) => (
-        <Card style={styles.card}>
+        // Focusable, so that a hardware keyboard can scroll a list with no control.
+        <Card accessible tabIndex={0} style={styles.card}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {location}
           </Text>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useTheme } from '../../ui/useTheme';
 
 interface LabelCardProps {
@@ -24,17 +25,20 @@ export function LabelCard({
   onPress,
 }: LabelCardProps): ReactElement {
   const { scheme } = useTheme();
+  const isRow = !useIsLargeText();
   return (
     <Card padding="none" onPress={onPress} style={styles.card}>
       <View style={[styles.tile, { backgroundColor: getTint(label.color, scheme) }]}>
         <Glyph aria-hidden size={iconSizes.md} color={label.color} />
       </View>
-      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-        {label.name}
-      </Text>
-      <Text variant="caption" color="muted">
-        {taskCount === 0 ? 'No tasks' : formatCount(taskCount, 'task')}
-      </Text>
+      <View style={[styles.text, isRow && styles.row]}>
+        <Text variant="bodyStrong" numberOfLines={2} style={isRow && styles.text}>
+          {label.name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {taskCount === 0 ? 'No tasks' : formatCount(taskCount, 'task')}
+        </Text>
+      </View>
       {onPress && <Icon icon={ChevronRight} color="muted" />}
     </Card>
   );
@@ -43,5 +47,6 @@ export function LabelCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   tile: { padding: spacing.sm, borderRadius: radii.md },
-  name: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
 });

@@ -30,7 +30,9 @@ export function CurrencyTotals({ totals }: CurrencyTotalsProps): ReactElement {
             <Text variant="overline" color="muted">
               Total in {total.currency} · {formatCount(total.count, 'plan')}
             </Text>
-            <Text variant="headline">{formatMoney(total, region)}</Text>
+            <Text variant="headline" maxFontSizeMultiplier={1.5}>
+              {formatMoney(total, region)}
+            </Text>
           </View>
         </View>
       ))}

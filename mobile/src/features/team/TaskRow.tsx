@@ -49,8 +49,8 @@ export function TaskRow({ task, caption, leading, trailing }: TaskRowProps): Rea
           </Text>
           {isNarrow && captionText}
         </View>
-        <View style={styles.details}>
-          <View aria-hidden style={styles.facts}>
+        <View style={[styles.details, isNarrow && styles.wrappedDetails]}>
+          <View aria-hidden style={[styles.facts, !isNarrow && styles.flexibleFacts]}>
             <Pill {...priority} />
             {!isNarrow && captionText}
           </View>
@@ -76,6 +76,19 @@ const useStyles = createStyles(({ radii, sizes, spacing, tones }) => ({
     minHeight: sizes.touchTarget,
     pointerEvents: 'box-none',
   },
-  facts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'none' },
+  wrappedDetails: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: 0,
+  },
+  flexibleFacts: { flex: 1 },
+  facts: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    pointerEvents: 'none',
+  },
   caption: { flexShrink: 1 },
 }));

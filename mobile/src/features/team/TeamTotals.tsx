@@ -31,7 +31,7 @@ export function TeamTotals({
   const separator = useIsNarrow() ? '\n' : ' · ';
   return (
     <View style={styles.row}>
-      <Text variant="captionStrong" color="muted" style={styles.totals}>
+      <Text variant="captionStrong" color="muted" maxFontSizeMultiplier={1.5} style={styles.totals}>
         {`${team.openTasks.length} open in all${separator}${overdueCount} overdue`}
       </Text>
       {unassignedCount > 0 && (
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,
   },
-  totals: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  totals: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
 });

@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { useIsNarrow } from '../../../ui/useIsNarrow';
+import { useMaxFontScale } from '../../../ui/useMaxFontScale';
 import { GRID_MAX_FONT_SCALE } from './useGridLayout';
 
 const UNIT_OPTIONS = [
@@ -32,6 +33,7 @@ interface WorkloadToolbarProps {
 export function WorkloadToolbar({ title, page, onChangePage }: WorkloadToolbarProps): ReactElement {
   const { unit, index } = page;
   const isNarrow = useIsNarrow();
+  const maxFontScale = useMaxFontScale(GRID_MAX_FONT_SCALE);
   return (
     <CardSegment isFirst style={styles.toolbar}>
       <View style={styles.pager}>
@@ -46,7 +48,7 @@ export function WorkloadToolbar({ title, page, onChangePage }: WorkloadToolbarPr
           role="heading"
           variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
           align="center"
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.title}
         >
           {title}
