@@ -80,7 +80,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   segment: {
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },

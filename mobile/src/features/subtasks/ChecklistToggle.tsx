@@ -31,7 +31,7 @@ export function ChecklistToggle({
       onPress={onPress}
       style={styles.toggle}
     >
-      <Text variant="caption" color="muted">
+      <Text maxFontSizeMultiplier={1.2} variant="caption" color="muted">
         {summary}
       </Text>
       <Icon icon={isExpanded ? ChevronUp : ChevronDown} size="sm" color="muted" />

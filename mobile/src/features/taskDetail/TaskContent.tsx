@@ -32,7 +32,7 @@ export function TaskContent({ task, section }: TaskContentProps): ReactElement {
           <TitleField task={task} isReadOnly={isReadOnly} />
           <View style={styles.statusRow}>
             <ColumnChip task={task} isReadOnly={isReadOnly} />
-            <TaskTimerButton task={task} variant="labelled" />
+            <TaskTimerButton task={task} variant="labeled" />
           </View>
         </View>
         <FieldCard task={task} isReadOnly={isReadOnly} />

@@ -11,8 +11,8 @@ import { useTimerActions } from './useTimerActions';
 
 interface TaskTimerButtonProps {
   task: Task;
-  /** `labelled` suits a header, `panel` the Time panel and `icon` a row. */
-  variant: 'labelled' | 'panel' | 'icon';
+  /** `labeled` suits a header, `panel` the Time panel and `icon` a row. */
+  variant: 'labeled' | 'panel' | 'icon';
 }
 
 /** Starts or stops the user's timer on a task. Hidden from those who may not. */
@@ -25,7 +25,7 @@ export function TaskTimerButton({ task, variant }: TaskTimerButtonProps): ReactE
   const { verb, ...action } = isRunning
     ? { verb: 'Stop', icon: Square, onPress: stopTimer }
     : { verb: 'Start', icon: Play, onPress: (): void => startTimer(task) };
-  if (variant === 'labelled') return <Button {...action} label={`${verb} timer`} size="small" />;
+  if (variant === 'labeled') return <Button {...action} label={`${verb} timer`} size="small" />;
   if (variant === 'panel') return <Button {...action} label={verb} variant="tinted" />;
   return (
     <IconButton

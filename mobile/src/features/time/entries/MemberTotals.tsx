@@ -21,7 +21,7 @@ export function MemberTotals({ entries }: MemberTotalsProps): ReactElement {
       {groups.map(({ key, total_sec }) => (
         <View key={key} accessible role="listitem" style={styles.row}>
           <Avatar {...getUser(key)} size={24} />
-          <Text numberOfLines={1} style={styles.name}>
+          <Text numberOfLines={2} style={styles.name}>
             {getUser(key).name}
           </Text>
           <Text variant="bodyStrong">{formatDuration(total_sec)}</Text>
