@@ -21,10 +21,12 @@ export function MemberTotals({ entries }: MemberTotalsProps): ReactElement {
       {groups.map(({ key, total_sec }) => (
         <View key={key} accessible role="listitem" style={styles.row}>
           <Avatar {...getUser(key)} size={24} />
-          <Text numberOfLines={2} style={styles.name}>
-            {getUser(key).name}
-          </Text>
-          <Text variant="bodyStrong">{formatDuration(total_sec)}</Text>
+          <View style={styles.text}>
+            <Text numberOfLines={2} style={styles.name}>
+              {getUser(key).name}
+            </Text>
+            <Text variant="bodyStrong">{formatDuration(total_sec)}</Text>
+          </View>
         </View>
       ))}
     </View>
@@ -34,5 +36,6 @@ export function MemberTotals({ entries }: MemberTotalsProps): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
 });
