@@ -48,9 +48,9 @@ export function DragArea<Item, Target>({
   });
 
   const releaseItem = useCallback(
-    (isCancelled: boolean) => {
+    (isCanceled: boolean) => {
       'worklet';
-      const target = isCancelled ? null : getTarget();
+      const target = isCanceled ? null : getTarget();
       isLifted.set(false);
       scheduleOnRN(finishDrag, target);
       release.set({ destination: getDestination?.(target) ?? null });

@@ -10,7 +10,7 @@ import type { Drag } from './useDrag';
  */
 export function useDragGesture(
   { isLifted, pointer, touchOrigin }: Drag<unknown>,
-  releaseItem: (isCancelled: boolean) => void,
+  releaseItem: (isCanceled: boolean) => void,
 ): ManualGesture {
   useAnimatedReaction(
     () => isLifted.get() && touchOrigin.get() === null,
