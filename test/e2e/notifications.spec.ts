@@ -87,16 +87,16 @@ test.describe('notifications', { tag: '@notify' }, () => {
     await expect(getButtonByPrefix(page, 'Accept')).toBeVisible();
   });
 
-  test('a notification of a deleted task says so', async ({ page }) => {
+  test('a notification leaves the feed when its task is deleted', async ({ page }) => {
     const task_id = await assignNewTask(workspace, jo, 'Brief');
+    await signIn(page, jo);
+    await getBell(page).click();
+    await expect(page.getByTestId('notification')).toContainText('Brief');
+
     const reference = { project_id: workspace.project.id, task_id };
     await workspace.admin.execute(workspace.id, 'task.delete', reference);
-    await signIn(page, jo);
 
-    await getBell(page).click();
-    await page.getByTestId('notification').click();
-
-    await expect(getVisibleText(page, 'This task was deleted')).toBeVisible();
+    await expect(page.getByTestId('notification')).toHaveCount(0);
   });
 
   test.describe('with 120 unread', () => {
