@@ -1,4 +1,4 @@
-import { sizes, spacing } from '@tidelane/theme';
+import { radii, sizes, spacing } from '@tidelane/theme';
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,7 +16,7 @@ interface RowTitleProps {
 
 /** The title of a subtask or a checklist item. */
 export function RowTitle({ title, isDone, onPress }: RowTitleProps): ReactElement {
-  const { typography } = useTheme();
+  const { colors, typography } = useTheme();
   const { fontScale } = useWindowDimensions();
   // Centers the first line on the checkbox.
   const paddingVertical = Math.max(
@@ -34,6 +34,8 @@ export function RowTitle({ title, isDone, onPress }: RowTitleProps): ReactElemen
       onLongPress={noop}
       delayLongPress={DRAG_DELAY_MS}
       style={style}
+      // The press lasts for the whole drag, so it must not fade the text.
+      pressedStyle={{ backgroundColor: colors.brandTint }}
     >
       {text}
     </Touchable>
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget,
     paddingRight: spacing.md,
+    borderRadius: radii.md,
   },
 });
