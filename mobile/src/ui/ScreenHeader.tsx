@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from './createStyles';
 import { IconButton } from './IconButton';
@@ -32,6 +32,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale(MAX_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -42,7 +43,7 @@ export function ScreenHeader({
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={1}
+              numberOfLines={fontScale > 1 ? 2 : 1}
               maxFontSizeMultiplier={maxFontScale}
             >
               {title}
