@@ -13,6 +13,7 @@ import {
   openTab,
   openWorkspace,
 } from './support/navigation';
+import { getSheet, getTimerTabButton } from './support/time';
 import { TOURS } from './support/tours';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './support/viewports';
 
@@ -90,6 +91,16 @@ test(
     await expect(getField(page, 'Client (optional)')).toBeInViewport({ ratio: 1 });
   },
 );
+
+test('My time stays open when the tab bar becomes a rail', { tag: '@finish' }, async ({ page }) => {
+  await openWorkspace(page, await createTestWorkspace());
+  await getTimerTabButton(page).tap();
+
+  await page.setViewportSize(TABLET_VIEWPORT);
+
+  await expect(page.locator('[role=navigation]')).toHaveCSS('flex-direction', 'column');
+  await expect(getSheet(page, 'My time')).toBeVisible();
+});
 
 test.describe('the only member of a workspace', { tag: '@finish' }, () => {
   test('finds unassigned tasks in My work', async ({ page }) => {

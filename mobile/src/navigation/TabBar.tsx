@@ -28,6 +28,13 @@ export function TabBar({ state, navigation, insets, isRail }: TabBarProps): Reac
     />
   ));
 
+  // The key keeps an open My time mounted when a rotation switches between the bar and the rail.
+  const timerButton = (
+    <View key="timer" style={!isRail && styles.raisedButton}>
+      <TimerTabButton />
+    </View>
+  );
+
   if (isRail) {
     const padding = {
       paddingTop: insets.top + spacing.md,
@@ -38,7 +45,7 @@ export function TabBar({ state, navigation, insets, isRail }: TabBarProps): Reac
       <View role="navigation" style={[styles.rail, padding]}>
         <Logo size={40} />
         <View style={styles.railButtons}>{buttons}</View>
-        <TimerTabButton />
+        {timerButton}
       </View>
     );
   }
@@ -51,9 +58,7 @@ export function TabBar({ state, navigation, insets, isRail }: TabBarProps): Reac
     <View role="navigation" style={[styles.bar, position]}>
       <View style={styles.barSurface} />
       {buttons.slice(0, 2)}
-      <View style={styles.raisedButton}>
-        <TimerTabButton />
-      </View>
+      {timerButton}
       {buttons.slice(2)}
     </View>
   );
