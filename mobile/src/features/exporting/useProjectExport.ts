@@ -1,13 +1,10 @@
 import { exportProject } from '@tidelane/domain/exporting/exportProject';
 import { invariant } from 'es-toolkit';
-import { useUserLookup } from '../../store/useUserLookup';
 import { useExport } from './useExport';
 
 /** Returns the function that shares a project's tasks as a CSV file. */
 export function useProjectExport(projectId: string): () => void {
-  const getUser = useUserLookup();
-  const getUserName = (userId: string): string => getUser(userId).name;
-  return useExport((context, { projects, members, labels, categories }) => {
+  return useExport((context, { projects, members, labels, categories, getUserName }) => {
     const project = projects.get(projectId);
     invariant(project, `Project ${projectId} is not in the local copy`);
     return exportProject(project, { members, labels, categories, getUserName }, context);

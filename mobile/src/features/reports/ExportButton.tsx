@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import type { ExportFile } from '@tidelane/domain/exporting/ExportFile';
 import { formatEntriesCsv } from '@tidelane/domain/reports/entriesCsv';
 import { sizes } from '@tidelane/theme';
 import Download from 'lucide-react-native/icons/download';
@@ -6,12 +6,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useServices } from '../../services/AppServices';
 import { selectProjects } from '../../store/selectors';
-import { useSession } from '../../store/useSession';
-import { useUserLookup } from '../../store/useUserLookup';
 import { useWorkspace } from '../../store/useWorkspace';
 import { IconButton } from '../../ui/IconButton';
 import { showToast } from '../../ui/showToast';
 import { useTheme } from '../../ui/useTheme';
+import { useExport, type ExportTables } from '../exporting/useExport';
 import { fetchTasksByIds, getEntryTitle, listMissingTaskIds } from '../time/useTaskTitles';
 import { EntryPager, type EntrySelection } from './EntryPager';
 
@@ -21,18 +20,12 @@ interface ExportButtonProps {
 
 /** Hands the selected entries to the share sheet as a CSV file. */
 export function ExportButton({ selection }: ExportButtonProps): ReactElement {
-  const { firebase, device } = useServices();
-  const { documents } = useSession();
+  const { firebase } = useServices();
   const { colors } = useTheme();
   const workspaceId = useWorkspace().id;
-  const getUser = useUserLookup();
-  const { mutate, isPending } = useMutation({
-    mutationFn: exportEntries,
-    onError: () => showToast({ message: 'Could not export. Check your connection and try again.' }),
-  });
+  const { startExport, isExporting } = useExport((_context, tables) => createEntriesFile(tables));
 
-  async function exportEntries(): Promise<void> {
-    const tables = documents.tables.getState();
+  async function createEntriesFile(tables: ExportTables): Promise<ExportFile | null> {
     const pager = new EntryPager(
       firebase.firestore,
       workspaceId,
@@ -42,24 +35,24 @@ export function ExportButton({ selection }: ExportButtonProps): ReactElement {
     const entries = await pager.fetchEntries(Infinity);
     if (entries.length === 0) {
       showToast({ message: 'There is no time to export. Choose another range or filter.' });
-      return;
+      return null;
     }
     const missingIds = listMissingTaskIds(entries, tables.tasks);
     const fetchedTasks = await fetchTasksByIds(firebase.firestore, workspaceId, missingIds);
-    await device.sharing.shareTextFile({
+    return {
       name: `time-${selection.range.from}-to-${selection.range.to}.csv`,
       mime: 'text/csv',
       content: formatEntriesCsv(entries, {
-        getUserName: id => getUser(id).name,
+        getUserName: tables.getUserName,
         getProject: id => tables.projects.get(id),
         getTaskTitle: id => getEntryTitle(tables.tasks.get(id) ?? fetchedTasks.get(id)),
       }),
-    });
+    };
   }
 
-  if (isPending)
+  if (isExporting)
     return <ActivityIndicator aria-label="Exporting" color={colors.brand} style={styles.spinner} />;
-  return <IconButton icon={Download} label="Export as CSV" onPress={() => mutate()} />;
+  return <IconButton icon={Download} label="Export as CSV" onPress={startExport} />;
 }
 
 const styles = StyleSheet.create({ spinner: { width: sizes.touchTarget } });
